@@ -1,0 +1,2 @@
+export { nextOccurrence } from './alarms/occurrence';
+export { normalizeAnswer, normalizeInviteCode, normalizeWakeCode } from './text';
