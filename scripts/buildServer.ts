@@ -1,0 +1,4 @@
+import { buildSync } from 'esbuild';
+import { functionsBundle } from '../dev/stack/functionsBundle';
+
+buildSync(functionsBundle('server/index.ts', 'server/dist'));
