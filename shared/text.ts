@@ -26,6 +26,12 @@ export function cleanLine(text: string): string {
   return line.replace(INVISIBLE, '').trim() === '' ? '' : line;
 }
 
+/** What is wrong with a cleaned line that must be filled in, or null. */
+export function lineProblem(line: string, max: number, ifEmpty: string): string | null {
+  if (line === '') return ifEmpty;
+  return characterCount(line) > max ? `Use up to ${max} characters.` : null;
+}
+
 export const cleanEmail = (text: string): string => plainForm(text).trim().toLowerCase();
 
 export const digitsIn = (text: string): string => plainForm(text).replace(/\D/g, '');

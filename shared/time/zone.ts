@@ -44,6 +44,11 @@ export function usableZone(timeZone: string, offsetMinutes: number): string {
 export const minutesOf = (time: string): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
+export const hourAndMinute = (time: string) => ({
+  hour: Math.floor(minutesOf(time) / 60),
+  minute: minutesOf(time) % 60,
+});
+
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** `HH:mm` for a count of minutes, wrapping around midnight. */
