@@ -1,0 +1,56 @@
+import { SECOND } from '@shared/time/units';
+import { accountPrefix } from '@/stores/keys';
+import type { Twinbell } from '../app';
+import { callServer, problemOf } from '../server';
+import type { Session } from '../session';
+import { within } from '../timing';
+import { tell } from '../wake/challenge';
+import { confirmLogin, formProblemsOf, type FormProblems } from './signIn';
+
+const FAREWELL_WAIT = 4 * SECOND;
+
+/** Leaving must not be a way to stop an alarm, so a live event's challenge comes first. */
+export function divertToChallenge(session: Session): boolean {
+  void session.reconcile();
+  const [event] = session.store.getState().live;
+  if (!event) return false;
+  session.toast('Finish this alarm first.');
+  void tell(session, event.id, { type: 'challengeOpened' });
+  return true;
+}
+
+/** What cannot be sent in time stays stored, for when this account signs in here again. */
+export async function signOut(app: Twinbell, session: Session): Promise<void> {
+  const { clock, backend } = app.services;
+  await within(clock, FAREWELL_WAIT, app.flush());
+  if (divertToChallenge(session)) return;
+  await app.leave(async () => {
+    const timeZone = session.store.getState().watchedZone;
+    const withdrawal = { alarms: [], deletions: [], timeZone, signedOut: true };
+    await within(clock, FAREWELL_WAIT, problemOf(callServer(session, 'syncAlarms', withdrawal)));
+    await (await backend()).logins.signOut();
+  });
+}
+
+export async function deleteAccount(
+  app: Twinbell,
+  session: Session,
+  password: string,
+): Promise<FormProblems> {
+  const { storage, backend } = app.services;
+  try {
+    const credential = await confirmLogin(session, password);
+    if (!credential || divertToChallenge(session)) return {};
+    const code = credential.method === 'apple' ? credential.authorizationCode : null;
+    await callServer(session, 'deleteAccount', { appleAuthorizationCode: code ?? null });
+    await (await backend()).logins.deleteLogin();
+  } catch (error) {
+    return formProblemsOf(error);
+  }
+  await app.leave(async () => {
+    const prefix = accountPrefix(session.login.userId);
+    await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+  });
+  app.toast('Your account has been deleted.');
+  return {};
+}

@@ -1,0 +1,44 @@
+import { PURCHASE_TIMEOUT } from '@shared/limits';
+import { hasPro } from '@shared/model/user';
+import type { ProPlan } from '@shared/products';
+import type { PurchaseFailure } from '@/services/billing';
+import { problemOf } from '../server';
+import type { Session } from '../session';
+import { within } from '../timing';
+import { billingFor, claimPro } from './store';
+
+export const STORE_UNAVAILABLE = "The store isn't available just now.";
+
+const FAILURES: Record<PurchaseFailure, string> = {
+  cancelled: 'Purchase cancelled. You were not charged.',
+  refused: 'The store refused the payment. You were not charged.',
+  offline: "You're offline. Connect and try again.",
+  unavailable: STORE_UNAVAILABLE,
+  pending: 'The store has not confirmed the payment yet. Pro unlocks when it does.',
+};
+
+/** Resolves to what went wrong, or to null once Pro is unlocked. */
+export async function buyPro(session: Session, plan: ProPlan): Promise<string | null> {
+  if (!session.runtime.getState().online) return FAILURES.offline;
+  const buying = billingFor(session)
+    .buyPro(plan)
+    .then((result) =>
+      result.outcome === 'purchased'
+        ? problemOf(claimPro(session, result.purchase.receipt))
+        : FAILURES[result.outcome],
+    );
+  const problem = await within(session.services.clock, PURCHASE_TIMEOUT, buying);
+  return problem === undefined ? FAILURES.pending : problem;
+}
+
+/** Resolves to what to tell the user. */
+export async function restorePurchases(session: Session): Promise<string> {
+  if (!session.runtime.getState().online) return FAILURES.offline;
+  const owned = await session.services.billing.restore().catch(() => null);
+  if (!owned) return STORE_UNAVAILABLE;
+  let problem: string | null = null;
+  for (const { receipt } of owned)
+    problem = (await problemOf(claimPro(session, receipt))) ?? problem;
+  if (hasPro(session.store.getState().profile)) return 'Pro is restored.';
+  return problem ?? 'This store account has no Pro purchase to restore.';
+}

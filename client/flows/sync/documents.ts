@@ -1,0 +1,63 @@
+import type { PartnerChallenge, StatusSnapshot } from '@shared/model/partner';
+import type { User } from '@shared/model/user';
+import { zoneOf } from '@shared/partner/mornings';
+import { clockGap } from '@shared/partner/view';
+import type { Database } from '@/services/backend';
+import { enqueueRepublish } from '../outbox/queue';
+import { serverNow } from '../server';
+import type { Session } from '../session';
+import { keepListening } from './listener';
+import { mergeProfile, mergeQuestions } from './merge';
+
+export function followDocuments(session: Session, database: Database) {
+  const { store, runtime, change } = session;
+  const { userId } = session.login;
+  const target = () => userId;
+  const pairing = () => store.getState().profile.pairingId;
+
+  return [
+    keepListening<StatusSnapshot | null>(session, {
+      target: pairing,
+      open: (observer) => database.watchStatus(store.getState().profile.partnerId ?? '', observer),
+      onValue: (partnerStatus) =>
+        void change((state, { now, timeZone }) => {
+          if (partnerStatus?.pairingId !== state.profile.pairingId) return state;
+          const knownGap = state.knownGap ?? clockGap(now, zoneOf(partnerStatus), timeZone);
+          return { ...state, partnerStatus, knownGap };
+        }),
+    }),
+    keepListening<User | null>(session, {
+      target,
+      open: (observer) => database.watchProfile(userId, observer),
+      onValue(user) {
+        if (user) void change((state, { now }) => mergeProfile(state, user, now));
+        else runtime.setState({ login: 'lost' });
+      },
+    }),
+    keepListening<boolean>(session, {
+      target,
+      open: (observer) => database.watchContact(userId, observer),
+      onValue(inContact) {
+        const { alarmsAreCurrent: wasHeard, online } = runtime.getState();
+        if (wasHeard && online && !inContact)
+          runtime.setState({ contactLostAt: serverNow(session) });
+        runtime.setState({ inContact });
+      },
+    }),
+    keepListening<StatusSnapshot | null>(session, {
+      target: pairing,
+      open: (observer) => database.watchStatus(userId, observer),
+      onValue: (ownStatus) =>
+        void change((state) => {
+          const next = { ...state, ownStatus };
+          // Another phone signed out and withdrew the schedule, but this one still rings.
+          return ownStatus?.signedOut ? enqueueRepublish(next) : next;
+        }),
+    }),
+    keepListening<PartnerChallenge[]>(session, {
+      target: pairing,
+      open: (observer) => database.watchQuestions(userId, observer),
+      onValue: (questions) => void change((state) => mergeQuestions(state, questions)),
+    }),
+  ];
+}
