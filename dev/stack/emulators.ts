@@ -15,7 +15,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@shared/time/units';
 import { portsFrom, PROJECT_ID } from '../ports';
 import { fromRoot } from './paths';
-import { firebaseCliEnv } from './toolEnv';
+import { TOOL_ENV } from './toolEnv';
 
 interface EmulatorOptions {
   basePort: number;
@@ -74,7 +74,7 @@ export function launchEmulators(options: EmulatorOptions) {
     [fromRoot('dev/stack/emulatorGuard.mjs'), ...cliArguments(options.dataDir)],
     {
       cwd: workDir,
-      env: { ...firebaseCliEnv(), TMPDIR: tempDir },
+      env: { ...process.env, ...TOOL_ENV, TMPDIR: tempDir },
       stdio: ['pipe', log, log],
       detached: true,
     },

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { listen } from '../hub/listen';
-import { firebaseCliEnv } from './toolEnv';
+import { TOOL_ENV } from './toolEnv';
 
 const TOOLS = {
   firebase: 'the Firebase CLI 14 (npm install --global firebase-tools@14)',
@@ -9,7 +9,8 @@ const TOOLS = {
 };
 
 async function requireTool([command, name]: [string, string]): Promise<void> {
-  await promisify(execFile)(command, ['--version'], { env: firebaseCliEnv() }).catch(() => {
+  const env = { ...process.env, ...TOOL_ENV };
+  await promisify(execFile)(command, ['--version'], { env }).catch(() => {
     throw new Error(`The emulators need ${name}, and \`${command}\` did not run from PATH.`);
   });
 }

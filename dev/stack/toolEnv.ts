@@ -8,6 +8,3 @@ export const TOOL_ENV = {
   NO_UPDATE_NOTIFIER: '1',
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
 };
-
-/** Without CI set, the Firebase CLI fetches its message of the day. */
-export const firebaseCliEnv = () => ({ ...process.env, ...TOOL_ENV, CI: 'true' });
