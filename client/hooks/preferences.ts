@@ -1,0 +1,9 @@
+import { isSameCode, noteSeen, removeCode, saveCode } from '@/flows/account/preferences';
+import { setDisplayName, setMonthlyCap, setPreferences } from '@/flows/account/preferences';
+import { useBound, useSession } from './session';
+
+export { isSameCode };
+
+const FLOWS = { noteSeen, removeCode, saveCode, setDisplayName, setMonthlyCap, setPreferences };
+
+export const usePreferenceActions = () => useBound(useSession(), FLOWS);

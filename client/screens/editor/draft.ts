@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+import type { Alarm } from '@shared/model/alarm';
+
+interface Draft {
+  draft: Alarm;
+  /** The alarm as it is stored. Undefined for a new one. */
+  stored: Alarm | undefined;
+  revise(patch: Partial<Alarm>): void;
+  /** Closes the editor without asking, once its work is saved or deleted. */
+  finish(): void;
+}
+
+export const DraftContext = createContext<Draft | null>(null);
+
+export function useDraft(): Draft {
+  const draft = use(DraftContext);
+  if (!draft) throw new Error('This screen must be inside the alarm editor.');
+  return draft;
+}
