@@ -14,16 +14,20 @@ import { FieldValue, type CollectionReference, type Firestore } from 'firebase-a
 /** `memberIds` is what the rules and the phone's listeners match on. */
 type ForMembers<T> = T & { memberIds: string[] };
 
-export type StoredPairing = ForMembers<Pairing> & { joinRequestId: string | null };
+export type StoredPairing = ForMembers<Pairing> & {
+  joinRequestId: string | null;
+  /** The past day's nudges, by sender. */
+  nudgeSlots?: Record<string, NudgeSlot[]>;
+};
 
 export type StoredCredit = Credit & { hold?: { phoneId: string; until: number } };
 
 export type NudgeSlot = Pick<Nudge, 'id' | 'wakeEventId' | 'sentAt'>;
 
-export interface RateLimits {
+/** When each attempt of the past hour was made. */
+interface RateLimits {
   wrongCodes?: number[];
   crashes?: number[];
-  nudges?: NudgeSlot[];
 }
 
 export interface LedgerRow {

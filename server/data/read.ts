@@ -1,14 +1,14 @@
-import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 type References<Data extends unknown[]> = { [K in keyof Data]: DocumentReference<Data[K]> };
 type Found<Data extends unknown[]> = { [K in keyof Data]: Data[K] | undefined };
 
 /** Reads documents in one round trip. One that does not exist is undefined. */
 export async function read<Data extends unknown[]>(
-  tx: Transaction,
+  source: Transaction | Firestore,
   ...references: References<Data>
 ): Promise<Found<Data>> {
-  const documents = references.length > 0 ? await tx.getAll(...references) : [];
+  const documents = references.length > 0 ? await source.getAll(...references) : [];
   return documents.map((document) => document.data()) as Found<Data>;
 }
 

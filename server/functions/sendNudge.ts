@@ -1,9 +1,9 @@
 import { Refusal } from '@shared/api/refusals';
 import type { Nudge } from '@shared/model/partner';
-import { inboxOf, nudges, statuses, synced } from '../data/collections';
-import { read } from '../data/read';
+import { inboxOf, nudges, pairings, synced } from '../data/collections';
+import { optimistically } from '../data/optimistically';
 import type { Call, Handler } from '../http/handler';
-import { PUSH_TIMEOUT, releaseNudge, reserveNudge } from '../partner/nudgeSlots';
+import { PUSH_TIMEOUT, releaseNudge, reserveNudge, type Reservation } from '../partner/nudgeSlots';
 import { errorDetails } from '../services/errorDetails';
 
 function pushInTime(nudge: Nudge, { push }: Call): Promise<void> {
@@ -14,30 +14,34 @@ function pushInTime(nudge: Nudge, { push }: Call): Promise<void> {
   }).finally(() => clearTimeout(timer));
 }
 
-/** Either account may have been deleted during the push, and must then stay without a trace. */
-async function record(nudge: Nudge, { db }: Call): Promise<void> {
-  const { id, fromUserId, toUserId } = nudge;
-  const sleeper = await db.runTransaction(async (tx) => {
-    const [status] = await read(tx, statuses(db).doc(toUserId));
-    if (status?.partnerId === fromUserId) {
-      tx.create(nudges(db).doc(id), synced({ ...nudge, memberIds: [fromUserId, toUserId] }));
+/** The pairing may have ended during the push, and a deleted account must stay without a trace. */
+const record = ({ nudge, pairingId }: Reservation, { db }: Call) =>
+  optimistically(async () => {
+    const { id, fromUserId, toUserId } = nudge;
+    const pairing = await pairings(db).doc(pairingId).get();
+    if (pairing.data()?.state !== 'active') {
+      await db.recursiveDelete(inboxOf(db, toUserId));
+      throw new Refusal('not-paired');
     }
-    return status;
+    await db
+      .batch()
+      // Changes nothing: a precondition needs a write to carry it.
+      .update(pairing.ref, { state: 'active' }, { lastUpdateTime: pairing.updateTime })
+      .create(nudges(db).doc(id), synced({ ...nudge, memberIds: [fromUserId, toUserId] }))
+      .commit();
   });
-  if (!sleeper) await db.recursiveDelete(inboxOf(db, toUserId));
-  if (sleeper?.partnerId !== fromUserId) throw new Refusal('not-paired');
-}
 
 export const sendNudge: Handler<'sendNudge'> = async (request, call) => {
-  const { nudge, alreadySent } = await reserveNudge(request, call);
+  const reservation = await reserveNudge(request, call);
+  const { nudge, alreadySent } = reservation;
   if (alreadySent) return nudge;
   try {
     await pushInTime(nudge, call);
   } catch (error) {
     call.logError('A push failed', errorDetails(error));
-    await releaseNudge(nudge.id, call);
+    await releaseNudge(reservation, call);
     throw new Refusal('push-failed');
   }
-  await record(nudge, call);
+  await record(reservation, call);
   return nudge;
 };

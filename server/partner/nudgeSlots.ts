@@ -1,19 +1,29 @@
 import { Refusal } from '@shared/api/refusals';
 import type { RequestOf } from '@shared/api/requests';
 import { withoutId } from '@shared/lists';
-import { nudgeSchema, type Nudge } from '@shared/model/partner';
+import { nudgeSchema, type Nudge, type StatusSnapshot } from '@shared/model/partner';
 import { isLive } from '@shared/model/wakeEvent';
 import { deriveMornings } from '@shared/partner/mornings';
 import { NUDGE_MESSAGES, nudgeAllowance } from '@shared/partner/nudges';
 import { DAY, SECOND } from '@shared/time/units';
+import { FieldValue } from 'firebase-admin/firestore';
 import { requireProfile } from '../account/profile';
-import { nudges, rateLimits, statuses, users, type NudgeSlot } from '../data/collections';
+import { nudges, pairings, statuses, type NudgeSlot } from '../data/collections';
+import { optimistically } from '../data/optimistically';
 import { read } from '../data/read';
 import type { Call } from '../http/handler';
+
+export interface Reservation {
+  nudge: Nudge;
+  pairingId: string;
+  alreadySent: boolean;
+}
 
 export const PUSH_TIMEOUT = 3 * SECOND;
 /** By now the call that took a slot has finished or died, so its retry may take over. */
 const SLOT_LEASE = 2 * PUSH_TIMEOUT;
+
+const slotOf = ({ id, wakeEventId, sentAt }: Nudge): NudgeSlot => ({ id, wakeEventId, sentAt });
 
 /** A slot whose call died counts against other nudges, since its push may have gone out. */
 function withSlot(taken: readonly NudgeSlot[], slot: NudgeSlot): NudgeSlot[] {
@@ -26,44 +36,60 @@ function withSlot(taken: readonly NudgeSlot[], slot: NudgeSlot): NudgeSlot[] {
   return [...others, slot];
 }
 
-/** Checks that a nudge may go and takes its slot, or finds that it has gone already. */
-export const reserveNudge = (
+function draftNudge(
   { id, wakeEventId, messageId }: RequestOf<'sendNudge'>,
-  { db, now, userId }: Call,
-): Promise<{ nudge: Nudge; alreadySent: boolean }> =>
-  db.runTransaction(async (tx) => {
-    const limitsRef = rateLimits(db).doc(userId);
-    const [profile, limits] = await read(tx, statuses(db).doc(userId), limitsRef);
-    const sender = requireProfile(profile);
-    const taken = limits?.nudges ?? [];
-    if (taken.some((slot) => slot.id === id)) {
-      const [sent] = await read(tx, nudges(db).doc(id));
-      if (sent?.fromUserId === userId) return { nudge: nudgeSchema.parse(sent), alreadySent: true };
+  sender: StatusSnapshot,
+  sleeper: StatusSnapshot,
+  sentAt: number,
+): Nudge {
+  const morning = deriveMornings(sleeper, sentAt).find((it) => it.id === wakeEventId);
+  if (!morning || !isLive(morning)) throw new Refusal('not-ringing');
+  if (sleeper.nudgesMuted) throw new Refusal('nudges-muted');
+  return {
+    id,
+    wakeEventId,
+    sentAt,
+    fromUserId: sender.userId,
+    toUserId: sleeper.userId,
+    fromName: sender.displayName,
+    message: NUDGE_MESSAGES[messageId],
+    localDate: morning.localDate,
+    deliveredAt: null,
+  };
+}
+
+/**
+ * Checks that a nudge may go and takes its slot, or finds that it has gone already. The slots are
+ * on the pairing, so one precondition covers both the limits and an unpairing.
+ */
+export const reserveNudge = (request: RequestOf<'sendNudge'>, { db, now, userId }: Call) =>
+  optimistically(async (): Promise<Reservation> => {
+    const sender = requireProfile((await statuses(db).doc(userId).get()).data());
+    const { pairingId, partnerId } = sender;
+    if (!pairingId || !partnerId) throw new Refusal('not-paired');
+    const [document, [sleeper]] = await Promise.all([
+      pairings(db).doc(pairingId).get(),
+      read(db, statuses(db).doc(partnerId)),
+    ]);
+    const pairing = document.data();
+    if (pairing?.state !== 'active' || !sleeper) throw new Refusal('not-paired');
+
+    const taken = pairing.nudgeSlots?.[userId] ?? [];
+    if (taken.some(({ id }) => id === request.id)) {
+      const [sent] = await read(db, nudges(db).doc(request.id));
+      if (sent?.fromUserId === userId) {
+        return { nudge: nudgeSchema.parse(sent), pairingId, alreadySent: true };
+      }
     }
 
-    const [sleeper] = sender.partnerId ? await read(tx, statuses(db).doc(sender.partnerId)) : [];
-    if (!sleeper) throw new Refusal('not-paired');
-    const slot = { id, wakeEventId, sentAt: now() };
-    const morning = deriveMornings(sleeper, slot.sentAt).find((it) => it.id === wakeEventId);
-    if (!morning || !isLive(morning)) throw new Refusal('not-ringing');
-    if (sleeper.nudgesMuted) throw new Refusal('nudges-muted');
-
-    tx.set(limitsRef, { ...limits, nudges: withSlot(taken, slot) });
-    const nudge = {
-      ...slot,
-      fromUserId: userId,
-      toUserId: sleeper.userId,
-      fromName: sender.displayName,
-      message: NUDGE_MESSAGES[messageId],
-      localDate: morning.localDate,
-      deliveredAt: null,
-    };
-    return { nudge, alreadySent: false };
+    const nudge = draftNudge(request, sender, sleeper, now());
+    await document.ref.update(`nudgeSlots.${userId}`, withSlot(taken, slotOf(nudge)), {
+      lastUpdateTime: document.updateTime,
+    });
+    return { nudge, pairingId, alreadySent: false };
   });
 
-export const releaseNudge = (id: string, { db, userId }: Call): Promise<void> =>
-  db.runTransaction(async (tx) => {
-    const limitsRef = rateLimits(db).doc(userId);
-    const [limits] = await read(tx, limitsRef);
-    if (limits?.nudges) tx.update(limitsRef, { nudges: withoutId(limits.nudges, id) });
-  });
+export async function releaseNudge({ nudge, pairingId }: Reservation, { db }: Call): Promise<void> {
+  const withoutSlot = FieldValue.arrayRemove(slotOf(nudge));
+  await pairings(db).doc(pairingId).update(`nudgeSlots.${nudge.fromUserId}`, withoutSlot);
+}
