@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { newUser } from '@shared/model/user';
 import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { sampleUser } from '../functions/samples';
 
 export const EVENT_ID = '0b1f6a52-8c1e-4b57-9d43-2b7a51c0e9a4';
 
-export const profileOf = (id) =>
-  newUser({ id, displayName: 'Ada', timeZone: 'UTC', accountToken: randomUUID(), createdAt: 1 });
+export const profileOf = (id) => sampleUser('UTC', id);
 
 export const endedEvent = (change = {}) => ({
   id: EVENT_ID,
