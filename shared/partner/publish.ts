@@ -1,12 +1,12 @@
 import { beyondFreeLimit } from '../alarms/freeTier';
 import { nextOccurrence } from '../alarms/occurrence';
-import { CLOCK_TOLERANCE, MAX_SNOOZES } from '../limits';
+import { CLOCK_TOLERANCE, EARLY_WAKE_WINDOW, MAX_SNOOZES } from '../limits';
 import { sortedBy, upsert } from '../lists';
 import type { Alarm, DeletedAlarm } from '../model/alarm';
 import type { Morning, SharedAlarm, StatusReport, StatusSnapshot } from '../model/partner';
 import { hasPro, type User } from '../model/user';
 import { MINUTE } from '../time/units';
-import { localTime, utcOffset } from '../time/zone';
+import { dayOfDate, instantOf, localTime, utcOffset } from '../time/zone';
 import { impliedMornings, MORNINGS_SHOWN, zoneOf } from './mornings';
 
 // How the server changes a status snapshot. Labels, wake codes and money never enter one.
@@ -91,19 +91,23 @@ export function publishSchedule(
     alarm.repeatDays.length === 0 &&
     !published.has(alarm.id) &&
     !changeTimes.has(alarm.id) &&
-    nextOccurrence(alarm, alarm.updatedAt, zoneOf(snapshot)) <= now;
+    nextOccurrence(alarm, alarm.updatedAt, user.timeZone) <= now;
+  // Nothing is derived from before the pairing began, or from before the phone's last report.
+  const knownUntil = Math.min(now, snapshot.updatedAt);
 
   const schedule = alarms
     .filter((alarm) => !signedOut && alarm.enabled && alarm.shareWithPartner)
     .filter((alarm) => !overLimit.includes(alarm) && !hasRung(alarm))
     .map(({ id, time, repeatDays, skippedDate }) => {
-      const since = Math.max(changedAt({ id }), published.get(id) ?? 0);
+      const since = Math.max(changedAt({ id }), published.get(id) ?? knownUntil);
       return { id, time, repeatDays, skippedDate, since };
     });
-  // A status may have arrived, and sealed a morning, ahead of the edit that cancelled it.
-  const mornings = sealed.mornings.filter(
-    (morning) => morning.reported || morning.scheduledAt <= changedAt({ id: morning.alarmId }),
-  );
+  // A morning may have been derived before the server heard of the edit that cancelled it, or of
+  // the flight west that put it off.
+  const wasDue = ({ alarmId, scheduledAt, localDate, time }: Morning) =>
+    scheduledAt <= changedAt({ id: alarmId }) &&
+    instantOf(dayOfDate(localDate), time, user.timeZone) <= now;
+  const mornings = sealed.mornings.filter((morning) => morning.reported || wasDue(morning));
   return { ...sealed, ...ownerFacts(user, now), signedOut, schedule, mornings };
 }
 
@@ -115,14 +119,22 @@ function progress({ status, snoozeCount }: StatusReport): number {
   return 2 * snoozeCount - (status === 'snoozing' ? 1 : 0);
 }
 
+/**
+ * A phone whose clock is far ahead must not settle a morning that is still to come. One that is a
+ * little fast has really rung, and will not ring again.
+ */
+function isCredible({ status, scheduledAt, observedAt }: StatusReport, now: number): boolean {
+  if (status === 'missed') return scheduledAt <= now;
+  return Math.min(observedAt, scheduledAt - EARLY_WAKE_WINDOW) <= now + CLOCK_TOLERANCE;
+}
+
 export function applyReports(
   snapshot: StatusSnapshot,
   reports: readonly StatusReport[],
   now: number,
 ): StatusSnapshot {
-  // A phone whose clock is ahead must not settle a morning that is still to come.
   const credible = reports
-    .filter((report) => Math.min(report.observedAt, report.scheduledAt) <= now + CLOCK_TOLERANCE)
+    .filter((report) => isCredible(report, now))
     .map((report) => ({ ...report, observedAt: Math.min(report.observedAt, now), reported: true }));
   const mornings = upsert(snapshot.mornings, credible, (known, arrived) =>
     !known.reported || progress(arrived) > progress(known) ? arrived : known,
