@@ -2,10 +2,13 @@ import { INVITE_CODE_LENGTH } from './partner/invite';
 
 const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE0E\uFE0F]/g;
 /** The zero of each run of decimal digits that phone keyboards type. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0x1040];
+const ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0,
+];
 
 const asciiDigits = (text: string): string =>
-  text.replace(/[\u0660-\u1049]/g, (character) => {
+  text.replace(/[\u0660-\u17E9]/g, (character) => {
     const code = character.charCodeAt(0);
     const zero = ZEROS.find((start) => code >= start && code < start + 10);
     return zero === undefined ? character : String(code - zero);
@@ -65,11 +68,11 @@ export const normalizeWakeCode = (value: string): string =>
   /^\d{12}$/.test(value) ? `0${value}` : value;
 
 const CODE_IN_MESSAGE = new RegExp(
-  `(?:INVITE/|CODE(?: IS |: ?|=))([A-Z0-9]{${INVITE_CODE_LENGTH}})(?![A-Z0-9])`,
+  `(?:INVITE/|CODE(?:\\W+IS)?\\W+)((?:[ -]?[A-Z0-9]){${INVITE_CODE_LENGTH}})(?![A-Z0-9])`,
 );
 
 /** The code out of whatever was typed or pasted: spaced, dashed, a link or the whole invitation. */
 export function normalizeInviteCode(text: string): string {
   const upper = plainForm(text).toUpperCase();
-  return CODE_IN_MESSAGE.exec(upper)?.[1] ?? upper.replace(/[^A-Z0-9]/g, '');
+  return (CODE_IN_MESSAGE.exec(upper)?.[1] ?? upper).replace(/[^A-Z0-9]/g, '');
 }

@@ -77,6 +77,6 @@ export function nextPending(
 
 /** The wake event id of a pending occurrence, the same wherever it is worked out. */
 export function wakeEventId(occurrence: Occurrence, known: readonly Occurrence[]): string {
-  const lap = known.some((event) => sameSlot(event, occurrence)) ? 1 : 0;
+  const lap = known.filter((event) => sameSlot(event, occurrence)).length;
   return derivedId(occurrence.alarmId, occurrence.localDate, occurrence.time, lap);
 }

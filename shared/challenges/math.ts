@@ -33,6 +33,12 @@ export function startMath(difficulty: Difficulty, random: () => number): MathCha
   return { type: 'math', ...drawProblem(difficulty, random), solved: 0, serial: 0 };
 }
 
+/** A problem of the same kind whose answer differs. */
+function alter({ difficulty, operands: [a, b, c] }: Problem): Problem['operands'] {
+  if (difficulty === 'hard') return [a, b, c === 100 ? c + 1 : c - 1];
+  return [a % 10 === 9 ? a - 1 : a + 1, b, c];
+}
+
 /** A right answer extends the run and a wrong one resets it. Either way the problem is new. */
 export function answerMath(
   challenge: MathChallenge,
@@ -40,11 +46,9 @@ export function answerMath(
   random: () => number,
 ): MathChallenge {
   const drawn = drawProblem(challenge.difficulty, random);
-  const [a, b, c] = drawn.operands;
-  const repeatsAnswer = answerTo(drawn) === answerTo(challenge);
   return {
     ...challenge,
-    operands: repeatsAnswer ? [a % 10 === 9 ? a - 1 : a + 1, b, Math.min(c, 144)] : [a, b, c],
+    operands: answerTo(drawn) === answerTo(challenge) ? alter(drawn) : drawn.operands,
     solved: answer === answerTo(challenge) ? challenge.solved + 1 : 0,
     serial: challenge.serial + 1,
   };

@@ -26,10 +26,10 @@ export function viewStatus(snapshot: StatusSnapshot, now: number): StatusView {
   const today = localDate(now, timeZone);
   const mornings = deriveMornings(snapshot, now);
   const past = mornings.filter((it) => !isLive(it)).reverse();
+  const isOfToday = (it: Morning) =>
+    it.localDate >= today || localDate(it.dismissedAt ?? missedAt(it), timeZone) >= today;
   const morning =
-    mornings.find((it) => it.status === 'ringing') ??
-    mornings.find(isLive) ??
-    past.find((it) => localDate(it.dismissedAt ?? missedAt(it), timeZone) >= today);
+    mornings.find((it) => it.status === 'ringing') ?? mornings.find(isLive) ?? past.find(isOfToday);
   const [next] = upcomingShared(snapshot, now);
   return {
     name: snapshot.displayName,

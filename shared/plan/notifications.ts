@@ -1,7 +1,7 @@
 import { sortedBy } from '../lists';
 import type { SoundId } from '../sounds';
-import { MINUTE } from '../time/units';
-import { instantOf, minutesOf, timeOfMinutes, weekdayOfDay } from '../time/zone';
+import { HOUR, MINUTE } from '../time/units';
+import { minutesOf, timeOfMinutes, utcOffset, weekdayOfDay } from '../time/zone';
 import { liveRings, titleOf, upcomingRings, type PlanInput, type Ring } from './rings';
 
 export type Trigger =
@@ -44,6 +44,7 @@ export interface NotificationPlan {
 const REMINDER_SLOTS = 3;
 /** Extra rings come each minute for this long, and then each second minute. */
 const INSISTENT_FOR = 10 * MINUTE;
+const NEAR_CHANGE = 4 * HOUR;
 const BODY = 'Open Twinbell and solve the challenge to stop the alarm.';
 
 function triggerFor(ring: Ring, minutes: number, repeats: boolean, timeZone: string): Trigger {
@@ -54,10 +55,8 @@ function triggerFor(ring: Ring, minutes: number, repeats: boolean, timeZone: str
   if (repeats) return { kind: 'weekly', weekday: weekdayOfDay(day), time };
   // Around a clock change a wall time can be missing or doubled, and only the instant is safe.
   const at = ring.at + minutes * MINUTE;
-  const isPlain = instantOf(day, '00:00', timeZone) + minutesOf(time) * MINUTE === at;
-  const dayIsWhole =
-    instantOf(day + 1, '00:00', timeZone) - (1440 - minutesOf(time)) * MINUTE === at;
-  return isPlain && dayIsWhole ? { kind: 'local', day, time } : { kind: 'instant' };
+  const isPlain = utcOffset(at - NEAR_CHANGE, timeZone) === utcOffset(at + NEAR_CHANGE, timeZone);
+  return isPlain ? { kind: 'local', day, time } : { kind: 'instant' };
 }
 
 function notify(ring: Ring, at: number, trigger: Trigger, timeZone: string): PlannedNotification {
@@ -71,6 +70,10 @@ function notify(ring: Ring, at: number, trigger: Trigger, timeZone: string): Pla
   const id = `${alarm.id} ${when} ${soundId} ${alarm.vibrate} ${title}`;
   return { id, at, trigger, title, body: BODY, sound: { id: soundId, vibrate: alarm.vibrate } };
 }
+
+/** The alarm that a notification was armed for. Null for a reminder. */
+export const alarmIdOf = (notificationId: string): string | null =>
+  /^[\da-f-]{36}(?= )/i.exec(notificationId)?.[0] ?? null;
 
 /** One daily trigger does the work of seven weekly ones that sound the same. */
 function firstRings(rings: readonly Ring[], delayMinutes: number, timeZone: string) {

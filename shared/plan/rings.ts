@@ -39,18 +39,26 @@ function ringAt(alarm: Alarm, { localDate, scheduledAt }: Occurrence, weekly: bo
   return { alarm, soundId, at: scheduledAt, endsAt: scheduledAt + MISSED_AFTER, day, weekly };
 }
 
-function ringsOfAlarm(alarm: Alarm, after: number, { known, timeZone }: PlanInput): Ring[] {
+function ringsOfAlarm(alarm: Alarm, delay: number, { known, now, timeZone }: PlanInput): Ring[] {
   if (alarm.repeatDays.length === 0) {
-    return [ringAt(alarm, nextPending(alarm, after, timeZone, known), false)];
+    return [ringAt(alarm, nextPending(alarm, now, timeZone, known), false)];
   }
+  const { id, time, skippedDate } = alarm;
   return [...new Set(alarm.repeatDays)].flatMap((weekday) => {
-    const { id, time, skippedDate } = alarm;
     const onWeekday = { id, time, skippedDate, repeatDays: [weekday] };
-    let next = occurrenceAfter(onWeekday, after, timeZone);
-    if (isPending(alarm, next, known)) return [ringAt(alarm, next, true)];
+    const next = occurrenceAfter(onWeekday, now - delay, timeZone);
+    const skipsLater =
+      skippedDate !== null &&
+      skippedDate > next.localDate &&
+      weekdayOfDay(dayOfDate(skippedDate)) === weekday;
+    if (next.scheduledAt > now && !skipsLater && isPending(alarm, next, known)) {
+      return [ringAt(alarm, next, true)];
+    }
+    let after = now;
     return Array.from({ length: DATED_WEEKS }, () => {
-      next = nextPending(onWeekday, next.scheduledAt, timeZone, known);
-      return ringAt(alarm, next, false);
+      const dated = nextPending(onWeekday, after, timeZone, known);
+      after = dated.scheduledAt;
+      return ringAt(alarm, dated, false);
     });
   });
 }
@@ -59,7 +67,7 @@ function ringsOfAlarm(alarm: Alarm, after: number, { known, timeZone }: PlanInpu
 export function upcomingRings(input: PlanInput, delay = 0): Ring[] {
   const rings = input.alarms
     .filter((alarm) => alarm.enabled)
-    .flatMap((alarm) => ringsOfAlarm(alarm, input.now - delay, input));
+    .flatMap((alarm) => ringsOfAlarm(alarm, delay, input));
   return sortedBy(rings, (ring) => ring.at);
 }
 

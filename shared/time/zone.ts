@@ -1,48 +1,45 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { remember } from '../remember';
 import { DAY, MINUTE } from './units';
 
 // Only offsets are taken from date-fns-tz. Its wall-clock conversions pass through the host's own
 // zone, which shifts them around a clock change and which Hermes does not refresh after travel.
 
-const offsetsByZone = new Map<string, Map<number, number>>();
-
-function offsetAtMinute(minute: number, timeZone: string): number {
-  let offsets = offsetsByZone.get(timeZone);
-  if (!offsets) offsetsByZone.set(timeZone, (offsets = new Map()));
-  let offset = offsets.get(minute);
-  if (offset === undefined) {
+const offsetsIn = remember((timeZone: string) => {
+  const atMinute = remember((minute: number) => {
     const text = formatInTimeZone(minute * MINUTE, timeZone, 'xxx');
-    offset = (text.startsWith('-') ? -1 : 1) * minutesOf(text.slice(1)) * MINUTE;
-    offsets.set(minute, offset);
-  }
-  return offset;
-}
+    return (text.startsWith('-') ? -1 : 1) * minutesOf(text.slice(1)) * MINUTE;
+  });
+  const throughDay = remember((day: number) => {
+    const offset = atMinute(day * 1440);
+    return offset === atMinute((day + 1) * 1440) ? offset : null;
+  });
+  return (at: number) => throughDay(Math.floor(at / DAY)) ?? atMinute(Math.floor(at / MINUTE));
+});
 
 /** How far the zone's clocks are ahead of UTC at an instant, in milliseconds. */
-export function utcOffset(at: number, timeZone: string): number {
-  const dayStart = Math.floor(at / DAY) * DAY;
-  const early = offsetAtMinute(dayStart / MINUTE, timeZone);
-  const late = offsetAtMinute((dayStart + DAY) / MINUTE, timeZone);
-  return early === late ? early : offsetAtMinute(Math.floor(at / MINUTE), timeZone);
-}
+export const utcOffset = (at: number, timeZone: string): number => offsetsIn(timeZone)(at);
 
 export function isKnownZone(timeZone: string): boolean {
   try {
-    return timeZone !== '' && Number.isFinite(offsetAtMinute(0, timeZone));
+    // Not through `utcOffset`, which would remember every name that it was ever given.
+    return timeZone !== '' && /^[+-]\d/.test(formatInTimeZone(0, timeZone, 'xxx'));
   } catch {
-    offsetsByZone.delete(timeZone);
     return false;
   }
 }
 
+const isKnownHere = remember(isKnownZone);
+
 /** A partner's zone, or its fixed offset on a phone whose zone database lacks the name. */
 export function usableZone(timeZone: string, offsetMinutes: number): string {
-  if (isKnownZone(timeZone)) return timeZone;
+  if (isKnownHere(timeZone)) return timeZone;
   return (offsetMinutes < 0 ? '-' : '+') + timeOfMinutes(Math.abs(offsetMinutes));
 }
 
-export const minutesOf = (time: string): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const minutesOf = remember(
+  (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5)),
+);
 
 export const hourAndMinute = (time: string) => ({
   hour: Math.floor(minutesOf(time) / 60),
@@ -51,19 +48,23 @@ export const hourAndMinute = (time: string) => ({
 
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+const timeInDay = remember(
+  (minutes: number) => `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`,
+);
+
 /** `HH:mm` for a count of minutes, wrapping around midnight. */
-export function timeOfMinutes(minutes: number): string {
-  const inDay = ((minutes % 1440) + 1440) % 1440;
-  return `${twoDigits(Math.floor(inDay / 60))}:${twoDigits(inDay % 60)}`;
-}
+export const timeOfMinutes = (minutes: number): string =>
+  timeInDay(((minutes % 1440) + 1440) % 1440);
 
 /** A calendar day as a count from 1970-01-01, so that days add and compare as numbers. */
 export const localDay = (at: number, timeZone: string): number =>
   Math.floor((at + utcOffset(at, timeZone)) / DAY);
 
-export const dateOfDay = (day: number): string => new Date(day * DAY).toISOString().slice(0, 10);
+export const dateOfDay = remember((day: number): string =>
+  new Date(day * DAY).toISOString().slice(0, 10),
+);
 
-export const dayOfDate = (date: string): number => Date.parse(date) / DAY;
+export const dayOfDate = remember((date: string): number => Date.parse(date) / DAY);
 
 /** 0 is Sunday. */
 export const weekdayOfDay = (day: number): number => (((day + 4) % 7) + 7) % 7;

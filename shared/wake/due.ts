@@ -1,5 +1,9 @@
-import { isPending, occurrenceAfter } from '../alarms/occurrence';
-import type { Occurrence, ScheduledAlarm } from '../alarms/occurrence';
+import {
+  isPending,
+  occurrenceAfter,
+  type Occurrence,
+  type ScheduledAlarm,
+} from '../alarms/occurrence';
 import { MISSED_AFTER } from '../limits';
 import { DAY } from '../time/units';
 import { dayOfDate, instantOf } from '../time/zone';
@@ -28,6 +32,7 @@ export function findDue(
 ): Due[] {
   const travelled = formerZone !== timeZone;
   const from = Math.max(now - LONGEST_ABSENCE, travelled ? since - MISSED_AFTER : since);
+  const ringsOnce = alarm.repeatDays.length === 0;
   const found: Due[] = [];
   let jumpIsPlaced = false;
 
@@ -41,14 +46,18 @@ export function findDue(
     if (Math.max(scheduledAt, formerlyAt) <= since) continue;
     if (!isPending(alarm, occurrence, known)) continue;
 
+    // After a move west, a time that was over before leaving may have come again in mid-flight.
+    const isOverdue = now - scheduledAt >= MISSED_AFTER;
+    if (formerlyAt <= since && (isOverdue || ringsOnce)) continue;
+
     // The phone cannot tell when it moved east, so the first overdue alarm counts as jumped over.
     const mayBeJumped = scheduledAt < formerlyAt && (!jumpIsPlaced || formerlyAt > now);
-    if (mayBeJumped && now - scheduledAt >= MISSED_AFTER) {
-      jumpIsPlaced = true;
+    if (mayBeJumped && isOverdue) {
+      jumpIsPlaced = !ringsOnce;
       continue;
     }
     found.push({ occurrence, firstRangAt: formerlyAt > now ? now : scheduledAt });
-    if (alarm.repeatDays.length === 0) break;
+    if (ringsOnce) break;
   }
   return found;
 }

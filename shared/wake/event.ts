@@ -3,8 +3,13 @@ import { soundOnWeekday } from '../alarms/sound';
 import { MAX_SNOOZES, MISSED_AFTER, SOLVING_MARGIN, WAY_OUT_AFTER } from '../limits';
 import type { Alarm } from '../model/alarm';
 import type { StatusReport } from '../model/partner';
-import { outcomeSchema, wakeEventSchema, type LiveEvent } from '../model/wakeEvent';
-import type { Outcome, WakeEvent } from '../model/wakeEvent';
+import {
+  outcomeSchema,
+  wakeEventSchema,
+  type LiveEvent,
+  type Outcome,
+  type WakeEvent,
+} from '../model/wakeEvent';
 import { MINUTE } from '../time/units';
 import { dayOfDate, weekdayOfDay } from '../time/zone';
 
