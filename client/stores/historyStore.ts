@@ -40,6 +40,7 @@ export async function openHistoryStore(
   });
   const months = createStore<Record<string, MonthRecords>>(() => ({}));
   const opened = new Map<string, StoredState<MonthRecords>>();
+  let indexIsWhole = !index.wasDamaged;
 
   async function openMonth(month: string) {
     const stored =
@@ -52,7 +53,21 @@ export async function openHistoryStore(
     return stored;
   }
 
-  async function fileInMonths(byMonth: Map<string, HistoryRecord[]>) {
+  async function storedMonths(): Promise<string[]> {
+    return (await storage.getAllKeys())
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length))
+      .filter((name) => /^\d{4}-\d\d$/.test(name));
+  }
+
+  async function file(arrived: readonly HistoryRecord[]) {
+    // A damaged index is written only once it covers every month again.
+    const unsummarized = indexIsWhole ? [] : await storedMonths();
+    const byMonth = new Map(unsummarized.map((month): [string, HistoryRecord[]] => [month, []]));
+    for (const record of arrived) {
+      const month = monthOfDate(record.value.localDate);
+      byMonth.set(month, [...(byMonth.get(month) ?? []), record]);
+    }
     for (const [month, records] of byMonth) {
       const stored = await openMonth(month);
       stored.setState(fileRecords(stored.getState(), records));
@@ -63,25 +78,10 @@ export async function openHistoryStore(
       await stored.save();
     }
     await index.save();
+    indexIsWhole = true;
   }
 
-  function file(records: readonly HistoryRecord[]) {
-    const byMonth = new Map<string, HistoryRecord[]>();
-    for (const record of records) {
-      const month = monthOfDate(record.value.localDate);
-      byMonth.set(month, [...(byMonth.get(month) ?? []), record]);
-    }
-    return fileInMonths(byMonth);
-  }
-
-  async function repair() {
-    if (!index.wasDamaged) return;
-    const stored = (await storage.getAllKeys())
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length))
-      .filter((name) => /^\d{4}-\d\d$/.test(name));
-    await fileInMonths(new Map(stored.map((month) => [month, []])));
-  }
+  const repair = async () => (indexIsWhole ? undefined : file([]));
 
   return { index, months, openMonth, file, repair };
 }

@@ -43,12 +43,15 @@ function encodeValue(value: unknown): string {
 }
 
 export function encodeRecords<State>(layout: Layout<State>, state: State): string {
-  const lines = fieldsOf(layout).flatMap(([name, { isList }]) => {
+  let lines = '';
+  let count = 0;
+  for (const [name, { isList }] of fieldsOf(layout)) {
     const value = state[name as keyof State];
     const records = isList ? (value as unknown[]) : [value];
-    return records.map((record) => `["${name}",${encodeValue(record)}]`);
-  });
-  return [JSON.stringify({ format: FORMAT_VERSION, records: lines.length }), ...lines].join('\n');
+    for (const record of records) lines += `\n["${name}",${encodeValue(record)}]`;
+    count += records.length;
+  }
+  return JSON.stringify({ format: FORMAT_VERSION, records: count }) + lines;
 }
 
 function parseLine(line: string): unknown {

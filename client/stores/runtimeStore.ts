@@ -1,8 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PriceTier } from '@shared/model/alarm';
 import type { InboxMessage } from '@shared/model/partner';
-import { NO_SYSTEM_ALARM } from '@/services/ringing';
-import type { NotificationAccess, SystemAlarmStatus } from '@/services/ringing';
+import {
+  NO_SYSTEM_ALARM,
+  type NotificationAccess,
+  type SystemAlarmStatus,
+} from '@/services/ringing';
 
 /** What is true of the running app only, and is never stored. */
 export interface RuntimeState {
@@ -13,8 +16,12 @@ export interface RuntimeState {
   inContact: boolean;
   contactLostAt: number;
   login: 'unknown' | 'valid' | 'lost';
-  /** Alarm edits from the account's other phones have been read since launch. */
+  /** The server's profile has been read since the phone last came online. */
+  profileIsCurrent: boolean;
+  /** So have the alarm edits of the account's other phones. */
   alarmsAreCurrent: boolean;
+  /** Counts the damaged months found, each of which has the backup read again. */
+  damagedMonths: number;
   /** Server time minus phone time. */
   clockSkew: number;
 
@@ -22,6 +29,7 @@ export interface RuntimeState {
   access: NotificationAccess | null;
   system: SystemAlarmStatus;
   coveredUntil: number | null;
+  systemFailed: boolean;
   armingFailed: boolean;
   savingFailed: boolean;
 
@@ -45,11 +53,14 @@ export const createRuntimeStore = (
     inContact: true,
     contactLostAt: 0,
     login: 'unknown',
+    profileIsCurrent: false,
     alarmsAreCurrent: false,
+    damagedMonths: 0,
     clockSkew: 0,
     access: null,
     system: NO_SYSTEM_ALARM,
     coveredUntil: null,
+    systemFailed: false,
     armingFailed: false,
     savingFailed: false,
     checkout: null,

@@ -28,7 +28,8 @@ export async function signOut(app: Twinbell, session: Session): Promise<void> {
     const timeZone = session.store.getState().watchedZone;
     const withdrawal = { alarms: [], deletions: [], timeZone, signedOut: true };
     await within(clock, FAREWELL_WAIT, problemOf(callServer(session, 'syncAlarms', withdrawal)));
-    await (await backend()).logins.signOut();
+    const signingOut = backend().then(({ logins }) => logins.signOut());
+    await within(clock, FAREWELL_WAIT, signingOut);
   });
 }
 

@@ -20,6 +20,7 @@ export interface OpenSession {
 }
 
 const NO_TOKEN = '00000000-0000-0000-0000-000000000000';
+const OFFLINE = { online: false, profileIsCurrent: false, alarmsAreCurrent: false };
 
 /** Whatever was lost may be in the backup, and whatever is left may not have been sent. */
 const afterDamage = (state: AccountState): AccountState =>
@@ -30,8 +31,11 @@ const afterDamage = (state: AccountState): AccountState =>
   });
 
 /** Nothing rings, or is missed, for the time that the account was signed out. */
-const afterSignIn = (state: AccountState, now: number): AccountState =>
-  state.alarms.reduce((next, { id }) => watchFrom(next, id, now), enqueueRepublish(state));
+const afterSignIn = (state: AccountState, now: number, watchedZone: string): AccountState =>
+  state.alarms.reduce(
+    (next, { id }) => watchFrom(next, id, now),
+    enqueueRepublish({ ...state, watchedZone, trial: null }),
+  );
 
 /** `profile` comes with a fresh sign-in, and is absent when the app starts from its own record. */
 export async function openSession(
@@ -43,12 +47,20 @@ export async function openSession(
   const settings = clock.settings();
   const { timeZone } = settings;
   const standIn = { id: login.userId, displayName: 'You', accountToken: NO_TOKEN, createdAt: 0 };
+  const reportDamage = () => shell.report(new Error('Unreadable records were set aside.'));
   const [store, history] = await Promise.all([
     openAccountStore(storage, profile ?? newUser({ ...standIn, timeZone })),
-    openHistoryStore(storage, login.userId, () => void session.change(afterDamage)),
+    openHistoryStore(storage, login.userId, () => {
+      reportDamage();
+      void session.change(afterDamage);
+      runtime.setState(({ damagedMonths }) => ({ damagedMonths: damagedMonths + 1 }));
+    }),
   ]);
-  if (store.wasDamaged) store.setState(afterDamage);
-  if (profile) store.setState((state) => afterSignIn(state, clock.now()));
+  if (store.wasDamaged) {
+    reportDamage();
+    store.setState(afterDamage);
+  }
+  if (profile) store.setState((state) => afterSignIn(state, clock.now(), timeZone));
 
   let cleanUps: Unsubscribe[] | null = [];
   const onClose = (cleanUp: Unsubscribe) => void (cleanUps ? cleanUps.push(cleanUp) : cleanUp());
@@ -72,7 +84,8 @@ export async function openSession(
   function noteNetwork(online: boolean) {
     const { alarmsAreCurrent: wasHeard, inContact, clockSkew, ...former } = runtime.getState();
     const isLostNow = wasHeard && inContact && former.online && !online;
-    runtime.setState(isLostNow ? { online, contactLostAt: clock.now() + clockSkew } : { online });
+    if (isLostNow) runtime.setState({ contactLostAt: clock.now() + clockSkew });
+    runtime.setState(online ? { online } : OFFLINE);
   }
 
   let isActive = false;

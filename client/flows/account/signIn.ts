@@ -1,8 +1,14 @@
 import * as z from 'zod/mini';
 import { MAX_LENGTH } from '@shared/limits';
 import { cleanEmail, cleanLine } from '@shared/text';
-import type { Credential, Logins, Provider, SignedIn } from '@/services/identity';
-import { LoginError, type LoginProblem } from '@/services/identity';
+import {
+  type Credential,
+  type Logins,
+  type Provider,
+  type SignedIn,
+  LoginError,
+  type LoginProblem,
+} from '@/services/identity';
 import type { Twinbell } from '../app';
 import { explain } from '../server';
 import type { Session } from '../session';

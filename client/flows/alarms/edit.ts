@@ -108,8 +108,10 @@ export const switchAlarm = (session: Session, id: string, enabled: boolean): Ala
     }));
   });
 
-export const swapAlarms = (session: Session, offId: string, onId: string): AlarmRefusal | null =>
-  switchAlarm(session, offId, false) ?? switchAlarm(session, onId, true);
+export function swapAlarms(session: Session, offId: string, onId: string): AlarmRefusal | null {
+  if (isUnderWay(session.store.getState(), onId)) return 'live';
+  return switchAlarm(session, offId, false) ?? switchAlarm(session, onId, true);
+}
 
 export const skipNext = (session: Session, id: string): AlarmRefusal | null =>
   tryEdit(session, id, (state, { now, timeZone }) =>

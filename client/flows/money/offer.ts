@@ -34,7 +34,8 @@ export function snoozeOffer(
 
   const price = snoozeMode === 'paid' ? snoozePrice(state.products, tier) : null;
   const credit = state.credits.find((it) => price && it.priceTier === tier && isSpendable(it));
-  const paid = paidThisMonth(summaries, now, state.watchedZone);
+  // A charge is filed under its morning's month, also when the snooze comes after midnight.
+  const paid = paidThisMonth(summaries, event.scheduledAt, event.timeZone);
   if (price && !credit && wouldPassCap(state.profile.monthlyCapCents, paid, price)) {
     return { available: false, reason: 'capped' };
   }

@@ -76,6 +76,8 @@ export async function acceptPayment(session: Session, receipt: Receipt, tier: Pr
     const claim = { receipt, price, snooze: paid?.snooze ?? null };
     return enqueue({ ...(paid?.state ?? state), credits, paymentIds }, { kind: 'purchase', claim });
   });
+  // After a sign-out nothing was recorded, so the store must keep it for the account's return.
+  if (!session.store.getState().paymentIds.includes(id)) return;
   // If either step fails, the store reports the payment again and this is repeated.
   await session.store
     .save()

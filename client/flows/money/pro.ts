@@ -1,8 +1,9 @@
+import { Refusal } from '@shared/api/refusals';
 import { PURCHASE_TIMEOUT } from '@shared/limits';
 import { hasPro } from '@shared/model/user';
 import type { ProPlan } from '@shared/products';
 import type { PurchaseFailure } from '@/services/billing';
-import { problemOf } from '../server';
+import { explain, problemOf } from '../server';
 import type { Session } from '../session';
 import { within } from '../timing';
 import { billingFor, claimPro } from './store';
@@ -17,6 +18,12 @@ const FAILURES: Record<PurchaseFailure, string> = {
   pending: 'The store has not confirmed the payment yet. Pro unlocks when it does.',
 };
 
+/** The money has been taken by now, so a passing fault must not read as "try again". */
+const explainUnclaimed = (error: unknown): string =>
+  error instanceof Refusal && error.isPermanent
+    ? explain(error)
+    : 'Your purchase is safe. Pro unlocks once Twinbell can confirm it.';
+
 /** Resolves to what went wrong, or to null once Pro is unlocked. */
 export async function buyPro(session: Session, plan: ProPlan): Promise<string | null> {
   if (!session.runtime.getState().online) return FAILURES.offline;
@@ -24,7 +31,7 @@ export async function buyPro(session: Session, plan: ProPlan): Promise<string | 
     .buyPro(plan)
     .then((result) =>
       result.outcome === 'purchased'
-        ? problemOf(claimPro(session, result.purchase.receipt))
+        ? claimPro(session, result.purchase.receipt).then(() => null, explainUnclaimed)
         : FAILURES[result.outcome],
     );
   const problem = await within(session.services.clock, PURCHASE_TIMEOUT, buying);

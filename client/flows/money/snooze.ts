@@ -3,6 +3,7 @@ import { withoutId } from '@shared/lists';
 import type { Credit } from '@shared/model/money';
 import type { LiveEvent } from '@shared/model/wakeEvent';
 import { snoozeProductId } from '@shared/products';
+import { canSnooze } from '@shared/wake/event';
 import type { PurchaseFailure } from '@/services/billing';
 import { entriesOf } from '@/stores/outboxEntry';
 import { callServer, refusalCode } from '../server';
@@ -27,12 +28,23 @@ const FAILURES: Record<Failure, string> = {
   'no-credit': 'That credit is no longer available on this phone.',
 };
 
+/** Asked after a slow step: is this checkout still open, and can its event still snooze? */
+function watchCheckout({ runtime, store, services }: Session): () => boolean {
+  const { checkout } = runtime.getState();
+  return () => {
+    const event = findEvent(store.getState(), checkout?.eventId);
+    const isOpen = runtime.getState().checkout === checkout;
+    return isOpen && event !== undefined && canSnooze(event, services.clock.now());
+  };
+}
+
 async function payByCredit(
   session: Session,
   event: LiveEvent,
   credit: Credit,
 ): Promise<Failure | null> {
   const { store } = session;
+  const isStillWanted = watchCheckout(session);
   const phoneId = store.getState().phoneId ?? session.services.chance.uuid();
   await session.change((state) => ({ ...state, phoneId }));
   const unverified = entriesOf(store.getState().outbox, 'purchase').find(
@@ -46,19 +58,18 @@ async function payByCredit(
     await session.change((state) => ({ ...state, credits: withoutId(state.credits, credit.id) }));
     return 'no-credit';
   }
+  if (!isStillWanted()) return null;
   await session.change((state, moment) => spendCredit(state, event.id, credit.id, moment));
   return null;
 }
 
 async function payAtStore(session: Session, event: LiveEvent): Promise<Failure | null> {
   const tier = event.alarm.snoozePriceTier;
-  const { checkout } = session.runtime.getState();
+  const isStillWanted = watchCheckout(session);
   if (session.store.getState().products.length === 0) await refreshPrices(session);
   // A payment left unfinished pays for this snooze, and Play would not sell another meanwhile.
   await takeInUnfinished(session, snoozeProductId(tier)).catch(() => undefined);
-  const isStillWanted = session.runtime.getState().checkout === checkout;
-  if (!isStillWanted || findEvent(session.store.getState(), event.id)?.status !== 'ringing')
-    return null;
+  if (!isStillWanted()) return null;
 
   const result = await billingFor(session).buySnooze(tier);
   if (result.outcome !== 'purchased') return result.outcome;
@@ -83,7 +94,8 @@ async function pay(session: Session, event: LiveEvent, credit?: Credit): Promise
   const paying = credit ? payByCredit(session, event, credit) : payAtStore(session, event);
   const failure = await within(services.clock, PURCHASE_TIMEOUT, paying);
   const isSnoozing = findEvent(session.store.getState(), event.id)?.status === 'snoozing';
-  return failure === undefined && !isSnoozing ? 'timeout' : (failure ?? null);
+  if (failure !== undefined || isSnoozing) return failure ?? null;
+  return credit ? 'offline' : 'timeout';
 }
 
 /** Whatever stands in the way of a snooze, the alarm rings on and a toast says why. */

@@ -7,8 +7,8 @@ import { backOff } from '../timing';
 
 export interface Sender<Kind extends OutboxKind> {
   batchSize: number;
-  /** Must be safe to repeat. Resolves to the entries it sent, if they were not all. */
-  send(session: Session, batch: [EntryOf<Kind>, ...EntryOf<Kind>[]]): Promise<OutboxEntry[] | void>;
+  /** Must be safe to repeat. */
+  send(session: Session, batch: [EntryOf<Kind>, ...EntryOf<Kind>[]]): Promise<void>;
   mustWait?(session: Session, entry: EntryOf<Kind>): boolean;
 }
 
@@ -38,14 +38,15 @@ export function openLane<Kind extends OutboxKind>(
 
   async function sendOrDrop(batch: [EntryOf<Kind>, ...EntryOf<Kind>[]]): Promise<OutboxEntry[]> {
     try {
-      return (await sender.send(session, batch)) ?? batch;
+      await sender.send(session, batch);
     } catch (error) {
       if (!(error instanceof Refusal && error.isPermanent)) throw error;
+      if (error.code !== 'bad-request' && error.code !== 'too-large') return batch;
       // Halving narrows down the refused entry, so that its neighbours are not dropped with it.
       if (batch.length > 1) return sendOrDrop([batch[0], ...batch.slice(1, batch.length >> 1)]);
-      if (error.code === 'bad-request') session.report(error);
-      return batch;
+      session.report(error);
     }
+    return batch;
   }
 
   const flushNow = oneAtATime(async () => {

@@ -1,3 +1,4 @@
+import { paymentId } from '@shared/ids';
 import { BATCH } from '@shared/limits';
 import type { OutboxKind } from '@/stores/outboxEntry';
 import { callServer } from '../server';
@@ -15,13 +16,9 @@ export const SENDERS: { [Kind in OutboxKind]: Sender<Kind> } = {
     batchSize: BATCH.statuses,
     mustWait: (session, { report }) => isUncheckedMiss(session, report),
     async send(session, batch) {
+      // A change of pairing empties this lane, so a batch never mixes two.
       const [{ pairingId }] = batch;
-      const entries = batch.filter((entry) => entry.pairingId === pairingId);
-      await callServer(session, 'postStatus', {
-        pairingId,
-        reports: entries.map((it) => it.report),
-      });
-      return entries;
+      await callServer(session, 'postStatus', { pairingId, reports: batch.map((it) => it.report) });
     },
   },
   alarm: {
@@ -63,7 +60,13 @@ export const SENDERS: { [Kind in OutboxKind]: Sender<Kind> } = {
   purchase: {
     batchSize: 1,
     async send(session, [{ claim }]) {
-      await callServer(session, 'verifyPurchase', claim);
+      const { recorded } = await callServer(session, 'verifyPurchase', claim);
+      if (claim.snooze || recorded !== 'charge') return;
+      // The store showed this phone a payment that had already bought a snooze on another.
+      const id = paymentId(claim.receipt.transactionId);
+      session.store.setState(({ credits }) => ({
+        credits: credits.filter((credit) => credit.id !== id || credit.spentAt !== null),
+      }));
     },
   },
   credit: {

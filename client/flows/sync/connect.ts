@@ -6,6 +6,9 @@ import { startOutbox } from '../outbox/outbox';
 import { followDocuments } from './documents';
 import { followFeeds } from './feeds';
 
+/** What the listeners' targets depend on, besides the login and the pairing. */
+const LISTENER_FACTS = ['online', 'profileIsCurrent', 'damagedMonths'] as const;
+
 /** Starts all that needs the server, and returns a way to send what is still queued. */
 export function connect(session: Session, { logins, database, push }: Backend) {
   const { services, store, runtime } = session;
@@ -27,7 +30,8 @@ export function connect(session: Session, { logins, database, push }: Backend) {
       const isBack = state.login !== former.login || (state.online && !former.online);
       if (isBack) void visitStore();
       const heardAgain = state.inContact && !former.inContact;
-      if (isBack || heardAgain || state.alarmsAreCurrent !== former.alarmsAreCurrent) resume();
+      if (isBack || heardAgain || (state.alarmsAreCurrent && !former.alarmsAreCurrent)) resume();
+      else if (LISTENER_FACTS.some((fact) => state[fact] !== former[fact])) refreshListeners();
     }),
     store.subscribe(({ profile }, former) => {
       if (profile.pairingId !== former.profile.pairingId) refreshListeners();

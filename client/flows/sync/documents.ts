@@ -27,11 +27,11 @@ export function followDocuments(session: Session, database: Database) {
         }),
     }),
     keepListening<User | null>(session, {
-      target,
+      target: () => (runtime.getState().online ? userId : null),
       open: (observer) => database.watchProfile(userId, observer),
       onValue(user) {
         if (user) void change((state, { now }) => mergeProfile(state, user, now));
-        else runtime.setState({ login: 'lost' });
+        runtime.setState(user ? { profileIsCurrent: true } : { login: 'lost' });
       },
     }),
     keepListening<boolean>(session, {

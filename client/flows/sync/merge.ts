@@ -26,8 +26,11 @@ export function mergeProfile(state: AccountState, fromServer: User, now: number)
   const profile: User = Object.assign({}, fromServer, ...unsent);
   let next = { ...state, profile };
   if (profile.pairingId !== state.profile.pairingId) {
-    const outbox = next.outbox.filter(({ kind }) => kind !== 'status' && kind !== 'question');
-    next = { ...next, outbox, partnerStatus: null, knownGap: null, questions: [], sentNudges: [] };
+    const outbox = next.outbox.filter((it) =>
+      it.kind === 'status' ? it.pairingId === profile.pairingId : it.kind !== 'question',
+    );
+    const statuses = { ownStatus: null, partnerStatus: null, knownGap: null };
+    next = { ...next, ...statuses, outbox, questions: [], sentNudges: [] };
   }
   if (hasPro(profile) && !hasPro(state.profile))
     next = offerRefused({ ...next, lapsedAlarmIds: [] });
@@ -36,16 +39,15 @@ export function mergeProfile(state: AccountState, fromServer: User, now: number)
 
 function mergeAlarm(state: AccountState, change: Alarm | DeletedAlarm, now: number): AccountState {
   const isDeletion = 'deletedAt' in change;
-  const changedAt = isDeletion ? change.deletedAt : change.updatedAt;
   const own = findAlarm(state, change.id);
-  const isOutdated = isDeletion ? !own : (own?.updatedAt ?? -1) >= changedAt;
+  const isOutdated = isDeletion ? !own : (own?.updatedAt ?? -1) >= change.updatedAt;
   if (isOutdated || state.deletedAlarmIds.includes(change.id)) return state;
 
-  // This phone counted misses for an alarm that, as it now learns, had already been changed.
+  // Misses counted from an outdated alarm are guesses. The phone that changed it has the record.
   return entriesOf(state.outbox, 'event')
     .map(({ event }) => event)
     .filter((it) => it.alarmId === change.id && it.status === 'missed' && !it.withdrawn)
-    .filter((it) => it.scheduledAt > changedAt && it.snoozeCount === 0)
+    .filter((it) => it.snoozeCount === 0)
     .reduce(
       withdrawMiss,
       isDeletion ? dropAlarm(state, change.id) : placeAlarm(state, change, now),
@@ -61,7 +63,10 @@ export function mergeAlarms(state: AccountState, changes: (Alarm | DeletedAlarm)
 
 /** A challenge solved on the account's other phone ends the event here too. */
 export function mergeWakeUps(state: AccountState, events: WakeEvent[], now: number): AccountState {
-  const awake = events.filter((event) => event.status === 'awake' && isRecent(event, now));
+  const isNews = ({ id }: WakeEvent) =>
+    !state.ended.some((it) => it.id === id && it.status === 'awake');
+  const awake = events.filter((it) => it.status === 'awake' && isRecent(it, now) && isNews(it));
+  if (awake.length === 0) return state;
   return {
     ...state,
     live: state.live.filter(({ id }) => !awake.some((event) => event.id === id)),

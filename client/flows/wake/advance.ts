@@ -2,34 +2,47 @@ import { nextOccurrence, wakeEventId } from '@shared/alarms/occurrence';
 import { CLOCK_TOLERANCE, EARLY_WAKE_WINDOW, MISSED_AFTER } from '@shared/limits';
 import { sortedBy, withoutId } from '@shared/lists';
 import type { Alarm } from '@shared/model/alarm';
-import type { WakeEvent } from '@shared/model/wakeEvent';
+import type { Outcome, WakeEvent } from '@shared/model/wakeEvent';
 import { DAY } from '@shared/time/units';
 import { findDue, type Due } from '@shared/wake/due';
 import { missedAt, openEvent } from '@shared/wake/event';
 import { reduceEvent } from '@shared/wake/reducer';
 import type { AccountState } from '@/stores/accountStore';
 import { editAlarm, findAlarm, watchFrom } from '../alarms/transitions';
-import { enqueueRepublish } from '../outbox/queue';
+import { enqueue, enqueueRepublish } from '../outbox/queue';
 import type { Moment } from '../session';
-import { activeEvents, applyHappening, drawChallenge, knownEvents } from './transitions';
-import { logEvent, spendOneOff, storeEvent } from './transitions';
+import {
+  activeEvents,
+  applyHappening,
+  drawChallenge,
+  knownEvents,
+  logEvent,
+  spendOneOff,
+  storeEvent,
+} from './transitions';
 
 /** Longer than any change of zone can bring an occurrence round again. */
 const REMEMBERED_FOR = 3 * DAY;
 /** Keeps the stored state within what one write may hold, however long the app was closed. */
 const MAX_EVENTS_AT_ONCE = 500;
 
+/** Takes a miss out of this phone's history and outbox. The backup is not told. */
 export function withdrawMiss(state: AccountState, miss: WakeEvent): AccountState {
-  const outbox = state.outbox.filter((it) => it.kind !== 'status' || it.report.id !== miss.id);
-  return logEvent({ ...state, outbox }, { ...miss, withdrawn: true });
+  const isOther = ({ id, status }: Outcome) => id !== miss.id || status === 'awake';
+  const outbox = state.outbox
+    .filter((it) => it.kind !== 'status' || isOther(it.report))
+    .filter((it) => it.kind !== 'event' || isOther(it.event) || it.event.withdrawn);
+  return { ...logEvent(state, { ...miss, withdrawn: true }), outbox };
 }
 
 function undoMiss(state: AccountState, miss: WakeEvent, now: number): AccountState {
   const alarm = findAlarm(state, miss.alarmId);
-  const withdrawn = withdrawMiss(state, miss);
-  if (!alarm || alarm.updatedAt > miss.firstRangAt) return withdrawn;
+  const event = { ...miss, withdrawn: true };
+  const withdrawn = enqueue(withdrawMiss(state, miss), { kind: 'event', event });
+  const rangAt = Math.max(miss.firstRangAt, miss.scheduledAt);
+  if (!alarm || alarm.updatedAt > rangAt) return withdrawn;
   const from = Math.min(now, miss.scheduledAt - 1, state.watchedUntil[alarm.id] ?? now);
-  const wasSpent = alarm.repeatDays.length === 0 && alarm.updatedAt === miss.firstRangAt;
+  const wasSpent = alarm.repeatDays.length === 0 && state.watchedUntil[alarm.id] === rangAt;
   return wasSpent
     ? editAlarm(withdrawn, { ...alarm, enabled: true }, from)
     : watchFrom(withdrawn, alarm.id, from);
@@ -37,11 +50,15 @@ function undoMiss(state: AccountState, miss: WakeEvent, now: number): AccountSta
 
 /** After the clock is set back, what it had already counted as over must be able to happen. */
 function forgetTheFuture(state: AccountState, now: number): AccountState {
+  const latestClock = (event: WakeEvent) =>
+    Math.max(event.dismissedAt ?? missedAt(event), event.scheduledAt - EARLY_WAKE_WINDOW);
   return state.ended
-    .filter((event) => (event.dismissedAt ?? missedAt(event)) > state.clockConfirmedAt)
+    .filter((event) => latestClock(event) > state.clockConfirmedAt)
     .reduce((next, event) => {
-      if (event.status === 'missed')
-        return missedAt(event) > now ? undoMiss(next, event, now) : next;
+      if (event.status === 'missed') {
+        const isOver = Math.max(missedAt(event), event.scheduledAt) <= now;
+        return isOver ? next : undoMiss(next, event, now);
+      }
       const isAhead = event.scheduledAt > now + EARLY_WAKE_WINDOW + CLOCK_TOLERANCE;
       return isAhead ? { ...next, ended: withoutId(next.ended, event.id) } : next;
     }, state);
@@ -101,9 +118,9 @@ const isWorthRemembering = (state: AccountState, event: WakeEvent, now: number):
 export function advance(state: AccountState, moment: Moment): AccountState {
   const aged = activeEvents(state).reduce(
     (next, { id }) => applyHappening(next, id, { type: 'timePassed' }, moment),
-    forgetTheFuture(state, moment.now),
+    state,
   );
-  let next = openAllDue(aged, moment);
+  let next = openAllDue(forgetTheFuture(aged, moment.now), moment);
   if (next.trial && next.live.some((event) => event.status === 'ringing')) {
     next = { ...next, trial: null };
   }

@@ -8,13 +8,14 @@ import type { AccountState } from '@/stores/accountStore';
 import type { Engine, Moment, SessionParts, Transition } from '../session';
 import { within } from '../timing';
 import { advance } from './advance';
-import { armPhone } from './arm';
-import { activeEvents } from './transitions';
+import { armPhone, ringsAlike } from './arm';
+import { activeEvents, findEvent } from './transitions';
 
 /** Timers do not notice a changed clock or zone, so the engine looks at least this often. */
 const HEARTBEAT = 20 * SECOND;
 /** A stuck system call must not keep the alarm sounding for someone who is awake. */
 const LONGEST_HANDOVER = 2 * SECOND;
+const DISARMED = { alarms: [], live: [], trial: null, partnerStatus: null, damageNotice: false };
 
 export interface EngineControls extends Engine {
   /** The quick half of a reconcile, which is all that the first screen waits for. */
@@ -29,6 +30,7 @@ export function createEngine(parts: SessionParts): EngineControls {
   let cancelTimer = () => {};
   let stopped = false;
   let wasSounding = false;
+  let armed = Promise.resolve();
 
   function setTimer(state: AccountState, { now, timeZone }: Moment) {
     const events = activeEvents(state);
@@ -43,10 +45,10 @@ export function createEngine(parts: SessionParts): EngineControls {
     cancelTimer();
     cancelTimer = clock.after(wakeAt - now, () => {
       const before = store.getState();
-      const { armingFailed, savingFailed } = runtime.getState();
+      const { systemFailed, armingFailed, savingFailed } = runtime.getState();
       tick();
       const isIdle = store.getState() === before && events.length === 0;
-      if (!isIdle || armingFailed || savingFailed) void catchUp();
+      if (!isIdle || systemFailed || armingFailed || savingFailed) void catchUp();
     });
   }
 
@@ -64,10 +66,12 @@ export function createEngine(parts: SessionParts): EngineControls {
       random: services.chance.random,
     };
     if (stopped) return moment.now;
-    const advanced = advance(store.getState(), moment);
+    const before = store.getState();
+    const advanced = advance(before, moment);
     const state = transition ? advance(transition(advanced, moment), moment) : advanced;
     store.setState(state, true);
-    runtime.setState(settings);
+    const isSameMorning = before.live.some(({ id }) => findEvent(state, id));
+    runtime.setState(isSameMorning ? settings : { ...settings, nudge: null });
     setTimer(state, moment);
     const ringing = ownRing();
     if (ringing) speaker.ring(ringing.alarm);
@@ -94,8 +98,7 @@ export function createEngine(parts: SessionParts): EngineControls {
   const arm = oneAtATime(async () => {
     const now = tick();
     const state = store.getState();
-    const disarmed = { ...state, alarms: [], live: [], trial: null, partnerStatus: null };
-    await armPhone(parts, stopped ? disarmed : state, now);
+    await armPhone(parts, stopped ? { ...state, ...DISARMED } : state, now);
   });
 
   function matchSound() {
@@ -108,9 +111,9 @@ export function createEngine(parts: SessionParts): EngineControls {
   }
 
   /** The next ring is stored and armed before the sound stops. */
-  async function catchUp() {
+  async function catchUp(mustArm = true) {
     const filed = persist();
-    const armed = store.save().then(arm, arm);
+    if (mustArm) armed = store.save().then(arm, arm);
     await within(clock, LONGEST_HANDOVER, armed);
     matchSound();
     await within(clock, LONGEST_HANDOVER, filed);
@@ -118,8 +121,9 @@ export function createEngine(parts: SessionParts): EngineControls {
 
   async function change(transition?: Transition) {
     if (stopped) return;
+    const before = store.getState();
     tick(transition);
-    await catchUp();
+    await catchUp(!transition || !ringsAlike(before, store.getState()));
   }
 
   async function stop() {

@@ -7,8 +7,8 @@ import { isLive, type Challenge, type LiveEvent, type WakeEvent } from '@shared/
 import { recordOf, reportOf } from '@shared/wake/event';
 import { reduceEvent, type Happening } from '@shared/wake/reducer';
 import type { AccountState } from '@/stores/accountStore';
-import { editAlarm, findAlarm } from '../alarms/transitions';
-import { enqueue } from '../outbox/queue';
+import { findAlarm, placeAlarm } from '../alarms/transitions';
+import { enqueue, enqueueAlarm } from '../outbox/queue';
 import type { Moment } from '../session';
 
 /** Real events, oldest first, and then the trial. */
@@ -39,11 +39,12 @@ export function logEvent(state: AccountState, event: WakeEvent): AccountState {
   return enqueue({ ...state, ended, unfiled }, { kind: 'event', event });
 }
 
+/** It only just outranks the version that rang, so it cannot undo an edit made on another phone. */
 export function spendOneOff(state: AccountState, alarmId: string, at: number): AccountState {
   const alarm = findAlarm(state, alarmId);
-  return alarm?.repeatDays.length === 0
-    ? editAlarm(state, { ...alarm, enabled: false }, at)
-    : state;
+  if (alarm?.repeatDays.length !== 0) return state;
+  const spent = { ...alarm, enabled: false, updatedAt: alarm.updatedAt + 1 };
+  return enqueueAlarm(placeAlarm(state, spent, at), alarmId);
 }
 
 function noteQuestion(state: AccountState, event: LiveEvent, now: number): AccountState {
@@ -73,7 +74,8 @@ export function storeEvent(state: AccountState, event: LiveEvent, now: number): 
 }
 
 function storeTrial(state: AccountState, trial: LiveEvent, now: number): AccountState {
-  if (isLive(trial)) return { ...state, trial };
+  if (isLive(trial))
+    return { ...(trial.mode === 'early' ? noteQuestion(state, trial, now) : state), trial };
   const cleared = { ...state, trial: null };
   if (trial.mode !== 'early' || trial.status !== 'awake') return cleared;
   return spendOneOff(storeEvent(cleared, trial, now), trial.alarmId, now);

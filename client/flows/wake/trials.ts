@@ -7,19 +7,19 @@ import type { LiveEvent } from '@shared/model/wakeEvent';
 import { SECOND } from '@shared/time/units';
 import { localDate, localTime } from '@shared/time/zone';
 import { openEvent } from '@shared/wake/event';
-import { reduceEvent } from '@shared/wake/reducer';
+import type { AccountState } from '@/stores/accountStore';
 import { nextAlarm } from '../alarms/upcoming';
 import type { Moment, Session } from '../session';
 import { hashAnswer } from './challenge';
-import { drawChallenge, knownEvents } from './transitions';
+import { applyHappening, drawChallenge, knownEvents } from './transitions';
 
 export const LOCK_TEST_DELAY = 30 * SECOND;
 
 /** A rehearsal must not give away what the partner really wrote. */
 const SAMPLE = { question: 'A sample question: which day comes after Monday?', answer: 'Tuesday' };
 
-const opened = (event: LiveEvent, moment: Moment) =>
-  reduceEvent(event, { type: 'challengeOpened' }, moment);
+const startSolving = (state: AccountState, trial: LiveEvent, moment: Moment) =>
+  applyHappening({ ...state, trial }, trial.id, { type: 'challengeOpened' }, moment);
 
 async function rehearse(session: Session, alarm: Alarm, mode: 'test' | 'practice', delay = 0) {
   const id = session.services.chance.uuid();
@@ -40,7 +40,7 @@ async function rehearse(session: Session, alarm: Alarm, mode: 'test' | 'practice
       scheduledAt: at,
     };
     const event = openEvent(alarm, occurrence, { id, mode, firstRangAt: now, timeZone, challenge });
-    if (mode === 'practice') return { ...state, trial: opened(event, moment) };
+    if (mode === 'practice') return startSolving(state, event, moment);
     return { ...state, trial: delay ? { ...event, status: 'snoozing', snoozeUntil: at } : event };
   });
 }
@@ -64,7 +64,7 @@ export const startEarlyWake = (session: Session): Promise<void> =>
       timeZone: moment.timeZone,
       challenge: drawChallenge(state, next.alarm, moment),
     });
-    return { ...state, trial: opened(event, moment) };
+    return startSolving(state, event, moment);
   });
 
 export const endTrial = (session: Session): Promise<void> =>
