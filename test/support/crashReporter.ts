@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/services/device';
+
+export const noOpCrashReporter: CrashReporter = { record() {}, setUser() {} };
