@@ -1,0 +1,27 @@
+import fc from 'fast-check';
+import { play } from './play';
+import type { Tally } from './run';
+import { stories } from './story';
+
+export interface Batch {
+  seed: number;
+  storyCount: number;
+}
+
+export interface Result {
+  tally: Tally;
+  /** What was violated, and the shortest story found that still violates something. */
+  violation: string | null;
+}
+
+export async function simulate({ seed, storyCount }: Batch): Promise<Result> {
+  const tally: Tally = {};
+  const { counterexample, errorInstance } = await fc.check(
+    fc.asyncProperty(stories, (story) => play(story, tally)),
+    { seed, numRuns: storyCount, unbiased: true },
+  );
+  if (!counterexample) return { tally, violation: null };
+  const [{ steps, ...start }] = counterexample;
+  const lines = [start, ...steps].map((line) => JSON.stringify(line));
+  return { tally, violation: [String(errorInstance), 'Shrunk story:', ...lines].join('\n') };
+}
