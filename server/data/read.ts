@@ -12,5 +12,10 @@ export async function read<Data extends unknown[]>(
   return documents.map((document) => document.data()) as Found<Data>;
 }
 
-export const readMatches = async <T>(tx: Transaction, query: Query<T>): Promise<T[]> =>
-  (await tx.get(query)).docs.map((document) => document.data());
+/**
+ * Queries stay outside transactions, where they would lock a range and hold up other accounts.
+ * A transaction that relies on one reads the owner's profile before it and writes the profile
+ * after, which puts it in order with every other transaction that adds to those documents.
+ */
+export const readMatches = async <T>(query: Query<T>): Promise<T[]> =>
+  (await query.get()).docs.map((document) => document.data());

@@ -18,7 +18,7 @@ export const syncAlarms: Handler<'syncAlarms'> = async (request, { db, now, user
   return db.runTransaction(async (tx) => {
     const account = await readAccount(tx, db, userId);
     const [stored, named] = await Promise.all([
-      readMatches(tx, liveAlarms(db, userId)),
+      readMatches(liveAlarms(db, userId)),
       read(tx, ...[...request.alarms, ...request.deletions].map(refOf)),
     ]);
 

@@ -24,7 +24,7 @@ export const writeChallenge: Handler<'writeChallenge'> = (request, { db, now, us
     if (!hasPro(author)) throw new Refusal('pro-required');
     if (!author.partnerId) throw new Refusal('not-paired');
 
-    const written = await readMatches(tx, challengesBy(db, userId));
+    const written = await readMatches(challengesBy(db, userId));
     const asked = written.filter(({ askedAt }) => askedAt !== null);
     if (written.length - asked.length >= MAX_QUEUED_QUESTIONS) throw new Refusal('queue-full');
 
@@ -37,6 +37,8 @@ export const writeChallenge: Handler<'writeChallenge'> = (request, { db, now, us
       askedAt: null,
       answeredAt: null,
     });
+    // Changes nothing, but keeps the count above true: see readMatches.
+    tx.update(users(db).doc(userId), { id: userId });
     tx.create(ref, { ...challenge, memberIds: [userId, author.partnerId] });
     for (const { id } of sortedBy(asked, (it) => it.createdAt).slice(0, -ASKED_KEPT)) {
       tx.delete(challenges(db).doc(id));

@@ -29,8 +29,8 @@ export async function endPairing(tx: Transaction, services: Services, user: User
   const memberIds = [user.id, user.partnerId];
   const accounts = await Promise.all(memberIds.map((id) => readAccount(tx, db, id)));
   const leftovers = await Promise.all([
-    tx.get(challengesWith(db, user.id)),
-    ...memberIds.map((id) => tx.get(inboxOf(db, id))),
+    challengesWith(db, user.id).get(),
+    ...memberIds.map((id) => inboxOf(db, id).get()),
   ]);
 
   for (const found of leftovers) found.forEach(({ ref }) => tx.delete(ref));

@@ -32,17 +32,17 @@ export async function saveProRow(
   row: LedgerRow,
 ): Promise<ProStatus> {
   const { user: before, status } = await readAccount(tx, db, userId);
-  const held = await tx.get(proPurchasesBy(db, userId));
+  const held = await proPurchasesBy(db, userId).get();
   const others = held.docs.filter((other) => other.id !== id).map((other) => other.data());
   const entitlement = entitlementFrom([...others, row]);
   const user = { ...before, ...entitlement };
 
-  if (user.proStatus !== before.proStatus || user.proExpiresAt !== before.proExpiresAt) {
-    const alarms = await readMatches(tx, liveAlarms(db, userId));
+  if (user.proStatus !== before.proStatus) {
+    const alarms = await readMatches(liveAlarms(db, userId));
     const publication = { user, alarms, changes: [], signedOut: status.signedOut };
     tx.set(statuses(db).doc(userId), publishSchedule(status, publication, now()));
-    tx.update(users(db).doc(userId), entitlement);
   }
+  tx.update(users(db).doc(userId), entitlement);
   tx.set(ledger(db).doc(id), row);
   return user.proStatus;
 }

@@ -17,14 +17,12 @@ import { callerAt, postJson } from './caller';
 import { ringingReport, SEVEN, sharedAlarm } from './samples';
 import { wholeDatabase } from './wholeDatabase';
 
-const { FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-
 const erase = (person, appleAuthorizationCode = null) =>
   outcome(person.call('deleteAccount', { appleAuthorizationCode }));
 const ensureProfile = ({ call }) => call('ensureProfile', { displayName: 'Eve', timeZone: 'UTC' });
 const askAuth = (action, body) =>
   postJson(
-    `http://${FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:${action}?key=dev`,
+    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:${action}?key=dev`,
     body,
   );
 

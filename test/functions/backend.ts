@@ -10,6 +10,7 @@ import { DEV_NOW_HEADER } from '../../dev/hub/devClock';
 import { listen } from '../../dev/hub/listen';
 import { PROJECT_ID } from '../../dev/ports';
 import { signUp } from '../../dev/stack/authEmulator';
+import { readMatches } from '../../server/data/read';
 import { callerAt, postJson } from './caller';
 import { EVENING_BEFORE, SEVEN } from './samples';
 
@@ -43,7 +44,7 @@ afterEach(() => {
 afterAll(() => Promise.all([servers.hub.stop(), servers.functions.stop(), deleteApp(app)]));
 
 export const stored = async (path) => (await db.doc(path).get()).data();
-export const matching = async (query) => (await query.get()).docs.map((it) => it.data());
+export const matching = readMatches;
 
 /** 'ok', or the code of the refusal. */
 export const outcome = (call) =>

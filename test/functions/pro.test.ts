@@ -41,6 +41,11 @@ test('lifetime outranks a subscription, which takes over again after a refund', 
   expect((await ada.verify(lifetime)).proStatus).toBe('subscription');
 });
 
+test('two plans that are verified at once end on lifetime', async () => {
+  await Promise.all([ada.buy('pro.lifetime'), ada.buy('pro.monthly')]);
+  expect(await proStatusOf(ada)).toBe('lifetime');
+});
+
 test('a receipt belongs to one account until that is deleted, and then to one other', async () => {
   const [mia, zoe] = await Promise.all([newPerson(), newPerson()]);
   const receipt = await ada.pay('pro.lifetime');
