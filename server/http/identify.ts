@@ -12,7 +12,7 @@ const BAD_LOGIN = [
   'auth/user-not-found',
 ];
 
-/** An outage of Firebase Auth is passed on as it is, so that it never reads as a lost login. */
+/** Any other failure is the server's, and must not read as a lost login. */
 export function refuseBadLogin(error: FirebaseError): never {
   throw BAD_LOGIN.includes(error.code) ? new Refusal('unauthenticated') : error;
 }

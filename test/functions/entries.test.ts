@@ -1,3 +1,4 @@
+import https from 'node:https';
 import axios, { AxiosError } from 'axios';
 import { requestSchemas } from '@shared/api/requests';
 import { hostInProcess } from '../../dev/functions/hostInProcess';
@@ -24,10 +25,17 @@ describe('the production entry', () => {
       const response = { status: 404, data: { errorCode: 4040010 } };
       throw new AxiosError('Not found', 'ERR_BAD_REQUEST', config, null, response);
     };
-    entry = await import('../../server');
+    jest.spyOn(https, 'request').mockImplementation(() => {
+      throw new Error('No request may leave this computer.');
+    });
+    // The folder alone would resolve to the built bundle, which has an axios of its own.
+    entry = await import('../../server/index');
     server = await listen(hostInProcess(entry));
   });
-  afterAll(() => server.stop());
+  afterAll(async () => {
+    await server.stop();
+    jest.restoreAllMocks();
+  });
 
   test('exports every function and no dev tool', () => {
     const expected = [...Object.keys(requestSchemas), 'appleRelay', 'recheckPurchases'];
@@ -41,6 +49,7 @@ describe('the production entry', () => {
       'receipt-invalid',
     );
     expect(askedHosts).toEqual(['api.storekit.apple.com', 'api.storekit-sandbox.apple.com']);
+    expect(https.request).not.toHaveBeenCalled();
     expect((await ada.profile()).proStatus).toBe('none');
   });
 

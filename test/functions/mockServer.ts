@@ -6,8 +6,12 @@ export const HANG = 'hang';
 
 /** Answers each path in `replies` with its `[status, body]`, and any other with `fallback`. */
 export function mockServer(fallback) {
-  const mock = { http: createHttp({ timeout: 2000, proxy: false }) };
+  const mock = { http: createHttp({ proxy: false }) };
   let server;
+  // Only a reply that never comes is timed, so a slow machine cannot fail the others.
+  mock.http.interceptors.request.use((config) =>
+    Object.values(mock.replies).includes(HANG) ? { ...config, timeout: 100 } : config,
+  );
 
   function answer(request, response) {
     mock.requests.push(request);

@@ -13,6 +13,6 @@ export const phoneQueries = (db: Firestore, userId: string, cursor: Timestamp): 
   ...[alarmsOf, wakeEventsOf, chargesOf, creditsOf, nudgesWith].map((collection) =>
     collection(db, userId).where('syncedAt', '>', cursor),
   ),
-  inboxOf(db, userId),
+  inboxOf(db, userId).orderBy('sentAt').limitToLast(1),
   challengesWith(db, userId),
 ];
