@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, space, tint, type Tone } from '@/constants/tokens';
+import { colors, radii, space, tint, wash, type Tone } from '@/constants/tokens';
 import { Column } from './layout';
 import { Type } from './Type';
 
@@ -11,7 +11,7 @@ interface Props extends ViewProps {
 }
 
 export function Card({ tone, hero, style, ...view }: Props) {
-  const toned = tone && { backgroundColor: tint(tone, 0.1), borderColor: tint(tone, 0.35) };
+  const toned = tone && { backgroundColor: wash(tone), borderColor: tint(tone, 0.35) };
   return <View {...view} style={[styles.card, hero && styles.hero, toned, style]} />;
 }
 

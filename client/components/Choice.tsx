@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, space, tint } from '@/constants/tokens';
+import { colors, radii, space, wash } from '@/constants/tokens';
 import { Card } from './Card';
 import { IconTile, type IconName } from './Icon';
 import { Column, Inline } from './layout';
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.inset,
   },
-  chosen: { borderColor: colors.action, backgroundColor: tint('action', 0.1) },
+  chosen: { borderColor: colors.action, backgroundColor: wash('action') },
   segment: { flexGrow: 1, paddingHorizontal: space.md },
   titleLine: { justifyContent: 'space-between', rowGap: 0 },
   title: { maxWidth: '100%' },

@@ -1,11 +1,11 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { colors, type Tone } from '@/constants/tokens';
+import { colors } from '@/constants/tokens';
 
 const FALL_OFF = [0.32, 0.2, 0.09, 0.025, 0];
 
-export function DawnGlow({ tone }: { tone: Tone }) {
+export function DawnGlow() {
   const id = `glow${useId().replace(/\W/g, '')}`;
   return (
     <View aria-hidden style={styles.glow}>
@@ -16,7 +16,7 @@ export function DawnGlow({ tone }: { tone: Tone }) {
               <Stop
                 key={opacity}
                 offset={index / 4}
-                stopColor={colors[tone]}
+                stopColor={colors.action}
                 stopOpacity={opacity}
               />
             ))}

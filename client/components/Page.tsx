@@ -2,7 +2,7 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from 'reac
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import type { FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, space, type Tone } from '@/constants/tokens';
+import { colors, sizes, space } from '@/constants/tokens';
 import { DawnGlow } from './DawnGlow';
 import { Rise } from './Rise';
 
@@ -13,15 +13,14 @@ export const useBottomClearance = (): number =>
   Math.max(useSafeAreaInsets().bottom, space.lg) + use(DockContext);
 
 interface FrameProps extends PropsWithChildren {
-  glow?: Tone;
   header?: ReactNode;
 }
 
-export function Frame({ glow = 'action', header, children }: FrameProps) {
+export function Frame({ header, children }: FrameProps) {
   const paddingTop = useSafeAreaInsets().top + space.sm;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <DawnGlow tone={glow} />
+      <DawnGlow />
       <View role="main" style={[styles.column, { paddingTop }]}>
         {header && <View style={styles.bar}>{header}</View>}
         {children}

@@ -82,9 +82,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: sizes.control,
-    paddingVertical: 10,
+    paddingVertical: 6,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

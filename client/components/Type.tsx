@@ -14,6 +14,7 @@ export function Type({ variant = 'body', tone, center, fill, style, ...text }: P
   return (
     <Text
       maxFontSizeMultiplier={typeScale[variant].maxScale}
+      aria-level={text.role === 'heading' ? 1 : undefined}
       {...text}
       style={[
         variants[variant],

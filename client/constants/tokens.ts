@@ -14,10 +14,20 @@ export const colors = {
 
 export type Tone = keyof typeof colors;
 
-/** A colour at partial opacity. The default is the wash behind chips and icon tiles. */
+/** A colour at partial opacity. The default is for behind chips and icon tiles. */
 export function tint(tone: Tone, opacity = 0.12): string {
   const alpha = Math.round(opacity * 255);
   return colors[tone] + alpha.toString(16).padStart(2, '0');
+}
+
+const channelsOf = (tone: Tone) =>
+  [1, 3, 5].map((at) => parseInt(colors[tone].slice(at, at + 2), 16));
+
+/** A tint laid over the inset colour. It is opaque, so the glow behind cannot cost text its contrast. */
+export function wash(tone: Tone): string {
+  const accent = channelsOf(tone);
+  const mixed = channelsOf('inset').map((base, index) => base + ((accent[index] ?? 0) - base) / 10);
+  return `rgb(${mixed.map(Math.round).join(', ')})`;
 }
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
@@ -38,7 +48,7 @@ export const typeScale = {
   picker: { font: fonts.heavy, size: 56, line: 68, maxScale: 1 },
   hero: { font: fonts.heavy, size: 48, line: 56, maxScale: 1 },
   time: { font: fonts.heavy, size: 42, line: 50, maxScale: 1.1 },
-  display: { font: fonts.heavy, size: 32, line: 40, maxScale: 1.2 },
+  display: { font: fonts.heavy, size: 32, line: 40, maxScale: 1.1 },
   title: { font: fonts.heavy, size: 24, line: 32, maxScale: 1.5 },
   heading: { font: fonts.bold, size: 20, line: 28, maxScale: 1.7 },
   bar: { font: fonts.heavy, size: 19, line: 26, maxScale: 1.2 },

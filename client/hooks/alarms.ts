@@ -9,8 +9,11 @@ import {
   hasRoomForAlarm,
   isUnderWay,
   saveAlarm,
+  skipNext,
+  swapAlarms,
+  switchAlarm,
+  undoSkip,
 } from '@/flows/alarms/edit';
-import { skipNext, swapAlarms, switchAlarm, undoSkip } from '@/flows/alarms/edit';
 import { ALARM_REFUSALS, type AlarmRefusal } from '@/flows/alarms/edit';
 import { askToRing, readinessChecks, resolveCheck } from '@/flows/alarms/readiness';
 import { nextAlarm, skipAhead } from '@/flows/alarms/upcoming';

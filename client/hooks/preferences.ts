@@ -1,5 +1,12 @@
-import { isSameCode, noteSeen, removeCode, saveCode } from '@/flows/account/preferences';
-import { setDisplayName, setMonthlyCap, setPreferences } from '@/flows/account/preferences';
+import {
+  isSameCode,
+  noteSeen,
+  removeCode,
+  saveCode,
+  setDisplayName,
+  setMonthlyCap,
+  setPreferences,
+} from '@/flows/account/preferences';
 import { useBound, useSession } from './session';
 
 export { isSameCode };

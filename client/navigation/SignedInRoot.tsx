@@ -4,7 +4,6 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { CoveredContext } from '@/components/Sheet';
 import { useActivation, useApp } from '@/hooks/app';
 import { useFrontEvent } from '@/hooks/wake';
-import { RescueScreen } from '@/screens/trouble/RescueScreen';
 import { CrashScreen } from '@/screens/trouble/TroubleScreens';
 import { MainStack } from './MainStack';
 import { WakeScreens } from './WakeScreens';
@@ -30,15 +29,7 @@ export function SignedInRoot() {
           </CoveredContext>
         </View>
       )}
-      {event && (
-        <ErrorBoundary
-          key={event.id}
-          onError={report}
-          fallback={() => <RescueScreen event={event} />}
-        >
-          <WakeScreens event={event} />
-        </ErrorBoundary>
-      )}
+      {event && <WakeScreens event={event} />}
     </>
   );
 }

@@ -18,11 +18,7 @@ export function QuestionChallenge({ event, challenge, header }: ChallengeProps<'
   const [answer, setAnswer] = useState('');
   const submit = async () => answer.trim() !== '' && show(await answerQuestion(event.id, answer));
   return (
-    <Page
-      glow="partner"
-      header={header}
-      footer={<Button tone="awake" label="Check answer" onPress={submit} />}
-    >
+    <Page header={header} footer={<Button tone="awake" label="Check answer" onPress={submit} />}>
       <QuestionCard author={author} question={challenge.question} />
       <Animated.View style={style}>
         <Field

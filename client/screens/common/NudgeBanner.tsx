@@ -1,7 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { CLOCK_TOLERANCE } from '@shared/limits';
 import type { LiveEvent } from '@shared/model/wakeEvent';
-import { Notice, useAnnouncement } from '@/components/Notice';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Column } from '@/components/layout';
+import { useAnnouncement } from '@/components/Notice';
 import { Rise } from '@/components/Rise';
+import { Type } from '@/components/Type';
+import { colors, radii, space } from '@/constants/tokens';
 import { useRuntime } from '@/hooks/session';
 import { useWakeActions } from '@/hooks/wake';
 
@@ -13,14 +19,35 @@ export function NudgeBanner({ event }: { event: LiveEvent }) {
   useAnnouncement(nudge && `${nudge.title} nudged you. ${nudge.body}`);
   if (!nudge) return null;
   return (
-    <Rise key={nudge.sentAt} from={-24}>
-      <Notice
-        icon="heart"
-        tone="partner"
-        title={`${nudge.title} nudged you`}
-        detail={nudge.body}
-        onClose={closeNudge}
+    <Rise key={nudge.sentAt} role="alert" from={-24} style={styles.banner}>
+      <Icon name="heart" tone="page" size={22} />
+      <Column fill>
+        <Type variant="tab" tone="page">{`${nudge.title} nudged you`}</Type>
+        <Type variant="period" tone="page">
+          {nudge.body}
+        </Type>
+      </Column>
+      <Button
+        compact
+        iconOnly
+        kind="quiet"
+        tone="page"
+        icon="x"
+        label="Close nudge"
+        onPress={closeNudge}
       />
     </Rise>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    borderRadius: radii.hero,
+    backgroundColor: colors.partner,
+  },
+});

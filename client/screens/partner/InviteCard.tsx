@@ -1,14 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 import { Share, StyleSheet } from 'react-native';
-import { formatSpan } from '@shared/format/clock';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Inline } from '@/components/layout';
 import { Type } from '@/components/Type';
 import { useApp } from '@/hooks/app';
+import { useClockFormat } from '@/hooks/time';
 
-export function InviteCard({ code, timeLeft }: { code: string; timeLeft: number }) {
+export function InviteCard({ code, expiresAt }: { code: string; expiresAt: number }) {
+  const format = useClockFormat();
   const { toast } = useApp();
   const message = `Wake up with me on Twinbell. My code is ${code}. ${createURL(`invite/${code}`)}`;
   const copy = async () =>
@@ -22,7 +23,7 @@ export function InviteCard({ code, timeLeft }: { code: string; timeLeft: number 
         <Type selectable variant="display" tone="partner" style={styles.code}>
           {code}
         </Type>
-        <Type center variant="small">{`Works once. Expires in ${formatSpan(timeLeft)}.`}</Type>
+        <Type center variant="small">{`Works once, until ${format.dayAndTime(expiresAt)}.`}</Type>
       </Column>
       <Inline wrap>
         <Button

@@ -40,8 +40,8 @@ export function PairingPage() {
     </>
   );
   return (
-    <Page glow="partner" header={<TabHeader title="Partner" />} footer={footer}>
-      {open && <InviteCard code={open.code} timeLeft={open.expiresAt - now} />}
+    <Page header={<TabHeader title="Partner" />} footer={footer}>
+      {open && <InviteCard {...open} />}
       <EmptyState
         title="Wake up together"
         detail="Pair with one person, in the next room or ten time zones away. You see each other's mornings and can send a nudge."

@@ -23,7 +23,6 @@ export function PartnerScreen() {
     : 'offline';
   return (
     <Page
-      glow="partner"
       header={<TabHeader title="Partner" />}
       footer={partner && <NudgeButton partner={partner} />}
     >

@@ -46,7 +46,7 @@ export function QuestionsScreen() {
     </>
   );
   return (
-    <Page glow="partner" header={<BackHeader title="Partner challenge" />} footer={footer}>
+    <Page header={<BackHeader title="Partner challenge" />} footer={footer}>
       {partner?.isPro === false && (
         <Notice
           icon="lock"

@@ -57,7 +57,7 @@ export function SignInScreen() {
           Twinbell
         </Type>
         <Type center tone="secondary">
-          The alarm for two that stops only when you are up.
+          The alarm that gets you both up.
         </Type>
       </Middle>
       {mode === 'signUp' && (

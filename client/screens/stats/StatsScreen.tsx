@@ -58,7 +58,7 @@ export function StatsScreen() {
           {current}
         </Type>
         <Type center variant="small">
-          A day counts when you are up with at most one snooze.
+          Mornings up with at most one snooze
         </Type>
       </Card>
       <Inline wrap gap="md" style={styles.tiles}>

@@ -7,7 +7,6 @@ import { useApp } from '@/hooks/app';
 function Trouble({ title, detail, onRetry }: { title: string; detail: string; onRetry(): void }) {
   return (
     <Page
-      glow="danger"
       header={<Capsule title="Twinbell" />}
       footer={<Button label="Try again" onPress={onRetry} />}
     >

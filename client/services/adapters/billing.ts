@@ -1,7 +1,12 @@
 import type { NativePurchase, StoreBillingModule, StoreErrorCode } from '@modules/store-billing';
 import type { Receipt } from '@shared/model/money';
-import { planOfProduct, PRICE_TIERS, proProductId } from '@shared/products';
-import { snoozeProductId, tierOfProduct } from '@shared/products';
+import {
+  planOfProduct,
+  PRICE_TIERS,
+  proProductId,
+  snoozeProductId,
+  tierOfProduct,
+} from '@shared/products';
 import type { Billing, Purchase, PurchaseFailure, PurchaseResult } from '../billing';
 
 const FAILURES: Record<StoreErrorCode, PurchaseFailure> = {

@@ -9,6 +9,7 @@ export const NUDGE_VIBRATION = [0, 150, 80, 150, 80, 600];
 
 /** No event covers every way that playback can stop, so the player is simply looked at. */
 const WATCH_EVERY = 500;
+const STALLS_BEFORE_RELOAD = 8;
 
 function play(player: AudioPlayer) {
   try {
@@ -27,6 +28,8 @@ export function createSpeaker(): Speaker {
   let loaded: { soundId: string; player: AudioPlayer } | null = null;
   let nudgePlayer: AudioPlayer | null = null;
   let watch: ReturnType<typeof setInterval> | null = null;
+  let position = 0;
+  let stalls = 0;
   let isVibrating = false;
 
   function open(file: number): AudioPlayer {
@@ -44,6 +47,21 @@ export function createSpeaker(): Speaker {
       loaded = { soundId, player: open(SOUND_FILES[soundById(soundId).id]) };
     }
     return loaded.player;
+  }
+
+  /** A player that has stopped advancing may be broken for good, so a new one takes its place. */
+  function watchOver() {
+    if (!loaded) return;
+    const { soundId, player } = loaded;
+    stalls = player.currentTime === position ? stalls + 1 : 0;
+    position = player.currentTime;
+    if (stalls >= STALLS_BEFORE_RELOAD) {
+      stalls = 0;
+      discard(player);
+      loaded = null;
+      load(soundId);
+    }
+    keepPlaying();
   }
 
   function keepPlaying() {
@@ -64,7 +82,7 @@ export function createSpeaker(): Speaker {
       load(soundId);
       keepPlaying();
       setVibrating(vibrate);
-      watch ??= setInterval(keepPlaying, WATCH_EVERY);
+      watch ??= setInterval(watchOver, WATCH_EVERY);
     },
     silence() {
       if (watch === null) return;
