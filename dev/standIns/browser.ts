@@ -1,6 +1,7 @@
 import { FontDisplay, loadAsync } from 'expo-font';
 import { fonts } from '@/constants/tokens';
 import type { Clock } from '@/services/device';
+import { fetchBrowserAssets } from './browserAssets';
 
 /** Gives a browser what a phone build has from the start: fonts, a decoder and a clock style. */
 export function fitToBrowser(clock: Clock): { clock: Clock } {
@@ -24,10 +25,7 @@ export function fitToBrowser(clock: Clock): { clock: Clock } {
     event.stopImmediatePropagation();
   };
   addEventListener('unhandledrejection', ignoreAutoplayRefusal, { capture: true });
-  addEventListener('pointerdown', () => void import('./barcodeDecoder'), {
-    once: true,
-    capture: true,
-  });
+  requestIdleCallback(() => fetchBrowserAssets(), { timeout: 1000 });
 
   const uses24Hour = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
     .hour12;

@@ -12,7 +12,7 @@ export const BEHAVIOURS = {
 
 type Behaviours = { [Name in keyof typeof BEHAVIOURS]: (typeof BEHAVIOURS)[Name][number] };
 
-interface Controls extends Behaviours {
+export interface Controls extends Behaviours {
   /** Whose store, Google and Apple accounts the phone is signed in to. */
   owner: string;
 }

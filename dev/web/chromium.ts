@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
     folders.map((it) => join(it, name)),
   );
