@@ -14,6 +14,21 @@ const inNode = (displayName, testMatch) => ({
   modulePathIgnorePatterns,
 });
 
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/wiring/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: { '\\.mjs$': '@swc/jest' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?(react-native|react-navigation|expo|firebase)|standard-navigation|uuid)',
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+  setupFiles: ['<rootDir>/test/wiring/nativeSide.ts'],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -21,6 +36,9 @@ module.exports = {
       '<rootDir>/{shared,client,server}/**/*.test.ts',
       '<rootDir>/test/{assets,flows,simulation}/**/*.test.ts',
     ]),
+    onPhone('ios'),
+    onPhone('android'),
+    inNode('bundles', ['<rootDir>/test/bundles/**/*.test.ts']),
     inNode('native', ['<rootDir>/test/native/**/*.test.ts']),
     inNode('rules', ['<rootDir>/test/rules/**/*.test.ts']),
     inNode('functions', ['<rootDir>/test/functions/**/*.test.ts']),
