@@ -48,7 +48,9 @@ export function findDue(
 
     // After a move west, a time that was over before leaving may have come again in mid-flight.
     const isOverdue = now - scheduledAt >= MISSED_AFTER;
-    if (formerlyAt <= since && (isOverdue || ringsOnce)) continue;
+    const wasOver =
+      formerlyAt <= since || !isPending(alarm, { ...occurrence, scheduledAt: formerlyAt }, known);
+    if (wasOver && (isOverdue || ringsOnce)) continue;
 
     // The phone cannot tell when it moved east, so the first overdue alarm counts as jumped over.
     const mayBeJumped = scheduledAt < formerlyAt && (!jumpIsPlaced || formerlyAt > now);

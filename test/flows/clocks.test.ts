@@ -11,6 +11,17 @@ describe('travel', () => {
     expect(phone.heard[0].at).toBe(Date.parse('2027-06-07T06:00Z'));
   });
 
+  test('a repeated Monday whose 07:00 passes on the second flight is no miss', async () => {
+    const { world, phone } = await bedtime({ zone: 'Pacific/Auckland' });
+    await openAt(phone, '2027-06-07 07:00');
+    await solve(phone);
+    await phone.adjust({ zone: 'Europe/Berlin' });
+    phone.kill();
+    await world.pass(19 * HOUR);
+    await phone.adjust({ zone: 'America/New_York' });
+    expect(await resultsOf(phone)).toEqual(['06-07 awake']);
+  });
+
   test('a Monday that the date line repeats rings again', async () => {
     const { phone } = await bedtime({ zone: 'Pacific/Auckland' });
     for (const zone of ['Pacific/Auckland', 'Pacific/Honolulu']) {
@@ -85,6 +96,16 @@ describe('a wrong clock', () => {
       expect(phone.isSounding).toBe(true);
     },
   );
+
+  test('does not make the app forget a morning that is already solved', async () => {
+    const { phone } = await ringing();
+    await solve(phone);
+    await phone.adjust({ clockError: 7 * DAY + 5 * HOUR });
+    await phone.adjust({ clockError: 0 });
+    await phone.adjust({ zone: 'America/New_York' });
+    await openAt(phone, '2027-06-07 07:00');
+    expect(phone.isSounding).toBe(false);
+  });
 
   test('reset into the past, it neither drops a real miss nor invents one', async () => {
     const { phone } = await bedtime();

@@ -97,10 +97,9 @@ function openAllDue(state: AccountState, moment: Moment): AccountState {
     const stretch = { since: sinceOf(alarm), formerZone, now, timeZone };
     return findDue(alarm, stretch, known).map((due) => ({ alarm, due }));
   });
-  const ended = state.ended.filter((event) => isWorthRemembering(state, event, now));
   const watched = moved.reduce((next, { id }) => watchFrom(next, id, now), {
     ...state,
-    ended: ended.slice(-MAX_EVENTS_AT_ONCE),
+    ended: worthRemembering(state, now).slice(-MAX_EVENTS_AT_ONCE),
   });
   return sortedBy(found, ({ due }) => due.firstRangAt)
     .slice(-MAX_EVENTS_AT_ONCE)
@@ -110,9 +109,18 @@ function openAllDue(state: AccountState, moment: Moment): AccountState {
 export const isRecent = (event: WakeEvent, now: number): boolean =>
   event.scheduledAt > now - REMEMBERED_FOR;
 
-/** A miss also stays at hand until the server's clock has confirmed that it is really past. */
-const isWorthRemembering = (state: AccountState, event: WakeEvent, now: number): boolean =>
-  isRecent(event, now) || (event.status === 'missed' && missedAt(event) > state.clockConfirmedAt);
+/**
+ * Events age only up to the last wake-up or the last time that the server confirmed, so a clock
+ * set ahead forgets none. A miss also stays until the server's clock shows that it is really past.
+ */
+function worthRemembering({ ended, clockConfirmedAt }: AccountState, now: number): WakeEvent[] {
+  const witnessedAt = Math.max(clockConfirmedAt, ...ended.map((event) => event.dismissedAt ?? 0));
+  return ended.filter(
+    (event) =>
+      isRecent(event, Math.min(now, witnessedAt)) ||
+      (event.status === 'missed' && missedAt(event) > clockConfirmedAt),
+  );
+}
 
 /** Brings the stored state up to a moment. With nothing to do, it returns the same state. */
 export function advance(state: AccountState, moment: Moment): AccountState {
