@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { play } from './play';
 import type { Tally } from './run';
-import { stories } from './story';
+import { stories, type Story } from './story';
+
+const LONGEST_SHRINK_MS = 30_000;
 
 export interface Batch {
   seed: number;
@@ -16,10 +18,20 @@ export interface Result {
 
 export async function simulate({ seed, storyCount }: Batch): Promise<Result> {
   const tally: Tally = {};
-  const { counterexample, errorInstance } = await fc.check(
-    fc.asyncProperty(stories, (story) => play(story, tally)),
-    { seed, numRuns: storyCount, unbiased: true },
-  );
+  let stopShrinkingAt = Infinity;
+  async function playInTime(story: Story) {
+    try {
+      if (Date.now() < stopShrinkingAt) await play(story, tally);
+    } catch (error) {
+      stopShrinkingAt = Math.min(stopShrinkingAt, Date.now() + LONGEST_SHRINK_MS);
+      throw error;
+    }
+  }
+  const { counterexample, errorInstance } = await fc.check(fc.asyncProperty(stories, playInTime), {
+    seed,
+    numRuns: storyCount,
+    unbiased: true,
+  });
   if (!counterexample) return { tally, violation: null };
   const [{ steps, ...start }] = counterexample;
   const lines = [start, ...steps].map((line) => JSON.stringify(line));

@@ -47,6 +47,8 @@ async function soak() {
     for (let result; !isDone() && (result = results[counted]); counted++) {
       violation = result.violation;
       for (const [what, n] of Object.entries(result.tally)) total[what] = (total[what] ?? 0) + n;
+      if (counted % 10 === 9)
+        console.log(`${total.mornings?.toLocaleString('en')} mornings so far`);
     }
   }
 
