@@ -10,6 +10,7 @@ import { createNotifier } from '@/services/adapters/notifier';
 import { createSystemAlarm } from '@/services/adapters/systemAlarm';
 import { DevFrame } from './panel/DevFrame';
 import { fitToBrowser } from './standIns/browser';
+import { fetchBrowserAssets } from './standIns/browserAssets';
 import { controls } from './standIns/controls';
 import { browserCentre, tray } from './standIns/notificationCentre';
 import { fakePlatformSignIn } from './standIns/platformSignIn';
@@ -17,7 +18,10 @@ import { fakeStore } from './standIns/store';
 
 const inBrowser = Platform.OS === 'web';
 const device = createDeviceServices();
-const backend = loadOnce(async () => (await import('./standIns/backend')).openEmulators());
+const backend = loadOnce(async () => {
+  if (inBrowser) fetchBrowserAssets();
+  return (await import('./standIns/backend')).openEmulators();
+});
 
 const app = launch(
   {

@@ -8,7 +8,7 @@ import { use, useEffect, useRef, useState, type PropsWithChildren, type ReactNod
 import { AppState, StyleSheet, View } from 'react-native';
 import { colors, radii, space, type Tone } from '@/constants/tokens';
 import { Button } from './Button';
-import { CoveredContext } from './Sheet';
+import { CoveredContext } from './covered';
 
 // prettier-ignore
 const barcodeTypes: BarcodeType[] = [

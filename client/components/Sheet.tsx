@@ -1,14 +1,12 @@
-import { createContext, use, type PropsWithChildren } from 'react';
+import { use, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space, tint } from '@/constants/tokens';
 import { Button } from './Button';
+import { CoveredContext } from './covered';
 import { Inline } from './layout';
 import { Rise } from './Rise';
 import { Type } from './Type';
-
-/** True for screens that an alarm has covered. Their sheets and cameras step aside meanwhile. */
-export const CoveredContext = createContext(false);
 
 export interface SheetProps extends PropsWithChildren {
   title: string;

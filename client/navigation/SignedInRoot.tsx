@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { CoveredContext } from '@/components/Sheet';
+import { CoveredContext } from '@/components/covered';
 import { useActivation, useApp } from '@/hooks/app';
 import { useFrontEvent } from '@/hooks/wake';
 import { CrashScreen } from '@/screens/trouble/TroubleScreens';

@@ -33,7 +33,7 @@ export async function signOut(phone: Phone) {
 }
 
 /** A weekday alarm. `customise` runs in the editor before it is saved. */
-export async function addAlarm(phone: Phone, time = '07:00', customise?: () => Promise<unknown>) {
+export async function setAlarm(phone: Phone, time = '07:00', customise?: () => Promise<unknown>) {
   await phone.tap('Add alarm');
   if (time !== '07:00') {
     await phone.fill('Hour', time.slice(0, 2));

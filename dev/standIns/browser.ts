@@ -1,9 +1,8 @@
 import { FontDisplay, loadAsync } from 'expo-font';
 import { fonts } from '@/constants/tokens';
 import type { Clock } from '@/services/device';
-import { fetchBrowserAssets } from './browserAssets';
 
-/** Gives a browser what a phone build has from the start: fonts, a decoder and a clock style. */
+/** Gives a browser what a phone build has from the start: its fonts and its clock style. */
 export function fitToBrowser(clock: Clock): { clock: Clock } {
   const display = FontDisplay.SWAP;
   void loadAsync({
@@ -25,7 +24,6 @@ export function fitToBrowser(clock: Clock): { clock: Clock } {
     event.stopImmediatePropagation();
   };
   addEventListener('unhandledrejection', ignoreAutoplayRefusal, { capture: true });
-  requestIdleCallback(() => fetchBrowserAssets(), { timeout: 1000 });
 
   const uses24Hour = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
     .hour12;

@@ -1,6 +1,6 @@
 import type { NotificationPermissionsStatus, NotificationRequestInput } from 'expo-notifications';
 import { createStore } from 'zustand/vanilla';
-import type { NotificationCentre } from '@/services/adapters/notifier';
+import type { NotificationCentre } from '@/services/adapters/notificationCentre';
 import { controls } from './controls';
 
 /** What the app has handed to the notification centre. */

@@ -3,7 +3,7 @@ import { couple } from './support/couple';
 import { at } from '../../dev/driver/phone';
 import { countOnServer } from './support/server';
 import {
-  addAlarm,
+  setAlarm,
   createInvite,
   PASSWORD,
   signIn,
@@ -56,7 +56,7 @@ test('a new phone shows the same alarms, history and streak, with no invented mi
   phone,
   newPhone,
 }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.waitUntil(at('07:00'));
   await wakeUp(phone);
   await phone.tap('Settings');
@@ -79,7 +79,7 @@ test('a new phone shows the same alarms, history and streak, with no invented mi
 test("solving on one of an account's phones stops the other", async ({ phone, newPhone }) => {
   const second = await newPhone();
   await signIn(second, phone.email);
-  await addAlarm(phone);
+  await setAlarm(phone);
   await expect(second.role('switch')).toHaveCount(1);
   await Promise.all([phone, second].map((it) => it.waitUntil(at('07:01'))));
   await second.hears('twin_bell');
@@ -90,7 +90,7 @@ test("solving on one of an account's phones stops the other", async ({ phone, ne
 
 test('a second account on the phone sees and hears nothing of the first', async ({ phone }) => {
   const first = phone.email;
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.waitUntil(at('07:00'));
   await wakeUp(phone);
   await signOut(phone);
@@ -108,7 +108,7 @@ test('a second account on the phone sees and hears nothing of the first', async 
 });
 
 test('a lost login asks for a new sign-in and disarms nothing', async ({ phone }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.page.evaluate(() => localStorage.removeItem('firebase:authUser:emulator:[DEFAULT]'));
   await phone.restart(at('07:01'));
   await wakeUp(phone);

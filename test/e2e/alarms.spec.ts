@@ -1,5 +1,5 @@
 import { at } from '../../dev/driver/phone';
-import { addAlarm, solve, wakeUp } from '../../dev/driver/steps';
+import { setAlarm, solve, wakeUp } from '../../dev/driver/steps';
 import { expect, test } from './support/test';
 
 const weeklyTriggers = async (phone) =>
@@ -9,8 +9,8 @@ const weeklyTriggers = async (phone) =>
     .sort();
 
 test('acceptance 1: a third alarm on the free plan opens the upsell', async ({ phone }) => {
-  await addAlarm(phone);
-  await addAlarm(phone, '08:00');
+  await setAlarm(phone);
+  await setAlarm(phone, '08:00');
   await phone.tap('Add alarm');
   await phone.sees('The free plan holds 2 alarms');
   await phone.tap('Close');
@@ -31,7 +31,7 @@ test('acceptance 11: denied notifications show a banner that links to settings',
   await phone.sees("Your alarms can't ring");
   await phone.tap('Open settings', 'link');
   expect((await phone.tray()).settingsVisits).toBe(1);
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.sees(/^Can't ring$/);
 });
 
@@ -39,7 +39,7 @@ test('the editor takes noon, midnight and typed digits, and arms just what is sa
   newPhone,
 }) => {
   const phone = await newPhone({ name: 'Ada', locale: 'en-US' });
-  await addAlarm(phone, '12:30', async () => {
+  await setAlarm(phone, '12:30', async () => {
     for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Friday'])
       await phone.tap(day, 'checkbox');
     await phone.fill('Label', '  <b>Gym</b>\u00A0 day ');
@@ -67,7 +67,7 @@ test('the editor takes noon, midnight and typed digits, and arms just what is sa
 test('unsaved work survives an alarm, and is discarded only after a question', async ({
   phone,
 }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.tap('Add alarm');
   await phone.fill('Label', 'Half typed');
   const { x, y } = await phone.button('Minute earlier').boundingBox();
@@ -89,7 +89,7 @@ test('unsaved work survives an alarm, and is discarded only after a question', a
 });
 
 test('skipping and waking early each pass over one morning only', async ({ phone }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.tap('Skip next');
   await phone.tap('Undo skip');
   await phone.tap("I'm already up");
@@ -108,7 +108,7 @@ test('skipping and waking early each pass over one morning only', async ({ phone
 });
 
 test('test rings and practice record nothing, and a real alarm takes over', async ({ phone }) => {
-  await addAlarm(phone, '07:30', async () => {
+  await setAlarm(phone, '07:30', async () => {
     await phone.tap(/^Challenge/);
     await phone.tap(/^Get-up/, 'radio');
     await phone.sees('Get-up and partner challenges come with Pro');
@@ -134,7 +134,7 @@ test('test rings and practice record nothing, and a real alarm takes over', asyn
 test('sounds preview one at a time, and a surprise rings as its notification does', async ({
   phone,
 }) => {
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '07:00', async () => {
     await phone.tap(/^Sound/);
     await phone.tap('Preview Music Box');
     await phone.hears('music_box');

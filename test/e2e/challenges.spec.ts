@@ -7,7 +7,7 @@ import {
   writeQuestion,
 } from './support/challenges';
 import { at } from '../../dev/driver/phone';
-import { addAlarm, buyPro, solve } from '../../dev/driver/steps';
+import { setAlarm, buyPro, solve } from '../../dev/driver/steps';
 import { expect, test } from './support/test';
 
 const WAY_OUT = /^I can't do this one/;
@@ -16,7 +16,7 @@ async function getUpAlarm(newPhone, [format, text], customise?) {
   const phone = await newPhone(WITH_CAMERA);
   await buyPro(phone);
   await showToCamera(format, text);
-  await addAlarm(phone, '07:00', () => chooseGetUp(phone).then(() => customise?.(phone)));
+  await setAlarm(phone, '07:00', () => chooseGetUp(phone).then(() => customise?.(phone)));
   await showToCamera('QRCode', 'the wrong code');
   return phone;
 }
@@ -158,7 +158,7 @@ test('a get-up alarm needs a code, and a partner alarm without a partner is hard
   phone,
 }) => {
   await buyPro(phone);
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '07:00', async () => {
     await chooseChallenge(phone, /^Get-up/);
     await phone.tap('Back');
     await phone.tap('Save');

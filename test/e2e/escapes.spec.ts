@@ -1,5 +1,5 @@
 import { APP_URL, at } from '../../dev/driver/phone';
-import { addAlarm, answer, problemOn, SNOOZE, solve } from '../../dev/driver/steps';
+import { setAlarm, answer, problemOn, SNOOZE, solve } from '../../dev/driver/steps';
 import { expect, test } from './support/test';
 
 const onAudio = (phone, change) =>
@@ -51,7 +51,7 @@ const WHILE_RINGING = {
 };
 
 test.beforeEach(async ({ phone }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.waitUntil(at('07:00'));
   await phone.hears('twin_bell');
 });

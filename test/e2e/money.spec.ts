@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { chooseChallenge } from './support/challenges';
 import { at } from '../../dev/driver/phone';
 import { countOnServer, onServer } from './support/server';
-import { addAlarm, buyPro, signIn, SNOOZE, wakeUp } from '../../dev/driver/steps';
+import { setAlarm, buyPro, signIn, SNOOZE, wakeUp } from '../../dev/driver/steps';
 import { expect, test } from './support/test';
 
 async function ringWithPaidSnooze(phone) {
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '07:00', async () => {
     await phone.tap('Paid', 'radio');
     await phone.sees(/A morning can cost at most (US)?\$4\.95/);
   });
@@ -118,9 +118,9 @@ test('a lapse keeps the two earliest alarms, rings them as math, and allows a sw
   phone,
 }) => {
   await buyPro(phone, 'Monthly');
-  await addAlarm(phone, '09:00');
-  await addAlarm(phone, '08:00');
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '09:00');
+  await setAlarm(phone, '08:00');
+  await setAlarm(phone, '07:00', async () => {
     await chooseChallenge(phone, /^Partner/);
     await phone.tap('Back');
   });

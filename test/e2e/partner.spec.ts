@@ -1,7 +1,7 @@
 import { couple, inKolkata, twoPhones } from './support/couple';
 import { APP_URL } from '../../dev/driver/phone';
 import {
-  addAlarm,
+  setAlarm,
   createInvite,
   enterCode,
   NUDGE,
@@ -100,7 +100,7 @@ test('travel moves the gap, and an unshared alarm shows nothing', async ({ newPh
   await watcher.sees('Mon 07:00 their time · Sun 20:00 yours');
 
   await landed.tap('07:00 alarm', 'switch');
-  await addAlarm(landed, '08:00', () => landed.tap('Share with partner', 'switch'));
+  await setAlarm(landed, '08:00', () => landed.tap('Share with partner', 'switch'));
   await landed.hasSynced();
   await watcher.sees('No shared alarm');
 });

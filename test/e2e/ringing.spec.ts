@@ -1,7 +1,7 @@
 import { APP_URL, at } from '../../dev/driver/phone';
 import { countOnServer } from './support/server';
 import {
-  addAlarm,
+  setAlarm,
   answer,
   problemOn,
   SNOOZE,
@@ -16,7 +16,7 @@ test('acceptance 2: an alarm a minute ahead rings offline with its own sound', a
   phone,
 }) => {
   await phone.goOffline();
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '07:00', async () => {
     await phone.tap(/^Sound/);
     await phone.tap(/^Storm Siren/, 'radio');
     await phone.tap('Back');
@@ -36,7 +36,7 @@ test('acceptance 2: an alarm a minute ahead rings offline with its own sound', a
 test('acceptance 3: a wrong answer resets the run, and two right in a row stop it', async ({
   phone,
 }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.waitUntil(at('07:00'));
   await phone.tap('Dismiss');
   await answer(phone);
@@ -57,7 +57,7 @@ test('acceptance 3: a wrong answer resets the run, and two right in a row stop i
 });
 
 test('acceptance 9: a miss resets the streak and keeps the longest', async ({ phone }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   for (const day of [0, 1, 2]) {
     await phone.waitUntil(at('07:00', day));
     await wakeUp(phone);
@@ -73,7 +73,7 @@ test('acceptance 9: a miss resets the streak and keeps the longest', async ({ ph
 });
 
 test('a snooze comes back five times, and then is no longer offered', async ({ phone }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   for (const time of ['07:00', '07:06', '07:12', '07:18', '07:24']) {
     await phone.waitUntil(at(time));
     await phone.hears('twin_bell');
@@ -86,8 +86,8 @@ test('a snooze comes back five times, and then is no longer offered', async ({ p
 });
 
 test('overlapping alarms share one sound and each need their challenge', async ({ phone }) => {
-  await addAlarm(phone);
-  await addAlarm(phone, '07:01', () => phone.tap('Off', 'radio'));
+  await setAlarm(phone);
+  await setAlarm(phone, '07:01', () => phone.tap('Off', 'radio'));
   await phone.waitUntil(at('07:00'));
   await phone.sees('Another alarm rings at 07:01');
   await phone.waitUntil(at('07:02'));
@@ -102,7 +102,7 @@ test('overlapping alarms share one sound and each need their challenge', async (
 });
 
 test('it opens and rings while Firebase is down, hanging or answering 503', async ({ phone }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   const faults = [
     (route) => route.abort(),
     () => {},
@@ -118,8 +118,8 @@ test('it opens and rings while Firebase is down, hanging or answering 503', asyn
 });
 
 test('damaged storage is reported and set aside, and the good alarm rings', async ({ phone }) => {
-  await addAlarm(phone);
-  await addAlarm(phone, '09:00');
+  await setAlarm(phone);
+  await setAlarm(phone, '09:00');
   await phone.hasSynced();
   await phone.page.goto(`${APP_URL}/metadata.json`);
   const damaged = await phone.page.evaluate(() => {
@@ -137,7 +137,7 @@ test('damaged storage is reported and set aside, and the good alarm rings', asyn
 test('a screen that crashes while ringing keeps the sound and still offers the challenge', async ({
   phone,
 }) => {
-  await addAlarm(phone);
+  await setAlarm(phone);
   await phone.waitUntil(at('07:00'));
   await phone.hears('twin_bell');
   const report = phone.page.waitForRequest(

@@ -3,7 +3,7 @@ import { chooseChallenge, questionCouple, WITH_CAMERA, writeQuestion } from './s
 import { inspect } from './support/inspect';
 import { at } from '../../dev/driver/phone';
 import {
-  addAlarm,
+  setAlarm,
   answer,
   buyPro,
   createInvite,
@@ -39,7 +39,7 @@ test('screens: signing in and setting an alarm', async ({ newPhone }) => {
   await inspect(phone, 'activity-empty');
   await phone.tap('Alarms', 'tab');
 
-  await addAlarm(phone, '10:45', async () => {
+  await setAlarm(phone, '10:45', async () => {
     await phone.fill('Label', LONGEST_LABEL);
     await inspect(phone, 'editor');
     await phone.tap(/^Challenge/);
@@ -52,7 +52,7 @@ test('screens: signing in and setting an alarm', async ({ newPhone }) => {
     await scrollTo(phone, 'Length');
     await inspect(phone, 'editor-snooze');
   });
-  await addAlarm(phone, '11:00');
+  await setAlarm(phone, '11:00');
   await phone.tap('Add alarm');
   await inspect(phone, 'pro');
   await phone.tap('Close');
@@ -72,7 +72,7 @@ test('screens: signing in and setting an alarm', async ({ newPhone }) => {
 
 test('screens: mornings and their history', async ({ newPhone }) => {
   const phone = await newPhone({ name: 'Ada', locale: 'en-US', standIns: { store: 'succeed' } });
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '07:00', async () => {
     await phone.fill('Label', 'Morning run');
     await phone.tap('Paid', 'radio');
   });
@@ -113,11 +113,11 @@ test('screens: a partner far away', async ({ newPhone }) => {
     newPhone({ name: 'Ada', locale: 'en-US', zone: 'America/Los_Angeles' }),
     newPhone({ name: 'Ravi', locale: 'en-US' }),
   ]);
-  await addAlarm(ravi);
-  await addAlarm(ada, '06:30', () =>
+  await setAlarm(ravi);
+  await setAlarm(ada, '06:30', () =>
     ada.fill('Label', 'Morning run').then(() => ada.tap('Paid', 'radio')),
   );
-  await addAlarm(ada, '08:15');
+  await setAlarm(ada, '08:15');
   await ada.tap('Partner', 'tab');
   await inspect(ada, 'unpaired');
   const code = await createInvite(ada);
@@ -164,7 +164,7 @@ test('screens: the get-up challenge', async ({ newPhone }) => {
   const phone = await newPhone(WITH_CAMERA);
   await buyPro(phone);
   await showToCamera('EAN-13', '4006381333931');
-  await addAlarm(phone, '07:00', async () => {
+  await setAlarm(phone, '07:00', async () => {
     await chooseChallenge(phone, /^Get-up/);
     await phone.tap('Choose a wake code');
     await phone.tap('Scan a new code');

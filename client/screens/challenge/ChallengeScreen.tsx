@@ -21,7 +21,7 @@ export function ChallengeScreen({ event }: { event: LiveEvent }) {
   const back = () => (makesSound(event) ? tell(event.id, { type: 'challengeClosed' }) : endTrial());
   const header = (
     <>
-      <NudgeBanner event={event} />
+      <NudgeBanner />
       <Capsule
         title={TITLES[event.mode]}
         left={

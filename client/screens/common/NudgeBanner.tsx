@@ -1,6 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { CLOCK_TOLERANCE } from '@shared/limits';
-import type { LiveEvent } from '@shared/model/wakeEvent';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/layout';
@@ -11,11 +9,9 @@ import { colors, radii, space } from '@/constants/tokens';
 import { useRuntime } from '@/hooks/session';
 import { useWakeActions } from '@/hooks/wake';
 
-export function NudgeBanner({ event }: { event: LiveEvent }) {
+export function NudgeBanner() {
   const { closeNudge } = useWakeActions();
-  const nudge = useRuntime(({ nudge: last, clockSkew }) =>
-    last && last.sentAt - clockSkew + CLOCK_TOLERANCE >= event.firstRangAt ? last : null,
-  );
+  const nudge = useRuntime((state) => state.nudge);
   useAnnouncement(nudge && `${nudge.title} nudged you. ${nudge.body}`);
   if (!nudge) return null;
   return (

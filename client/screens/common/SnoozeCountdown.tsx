@@ -17,7 +17,7 @@ export function SnoozeCountdown({ event }: { event: LiveEvent }) {
   const isTest = event.mode === 'test';
   return (
     <>
-      <NudgeBanner event={event} />
+      <NudgeBanner />
       <Card tone="action" style={styles.bar}>
         <Inline>
           <Column fill role="timer">

@@ -54,7 +54,7 @@ export function RingingScreen({ event }: { event: LiveEvent }) {
     </>
   );
   return (
-    <Page header={<NudgeBanner event={event} />} footer={footer}>
+    <Page header={<NudgeBanner />} footer={footer}>
       <Middle>
         <Column center style={styles.clock}>
           <Mark size={56} />

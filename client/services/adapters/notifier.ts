@@ -1,8 +1,13 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidNotificationPriority,
+  SchedulableTriggerInputTypes,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PlannedNotification } from '@shared/plan/notifications';
 import { dateOfDay, hourAndMinute } from '@shared/time/zone';
 import type { Notifier } from '../ringing';
+import type { NotificationCentre } from './notificationCentre';
 import {
   channelFor,
   isMutedAlarmChannel,
@@ -10,30 +15,14 @@ import {
   type Channel,
 } from './notificationChannels';
 
-/** The part of expo-notifications that the app uses, and the way to the phone's settings. */
-export type NotificationCentre = Pick<
-  typeof Notifications,
-  | 'setNotificationHandler'
-  | 'getPermissionsAsync'
-  | 'requestPermissionsAsync'
-  | 'getNotificationChannelsAsync'
-  | 'setNotificationChannelAsync'
-  | 'scheduleNotificationAsync'
-  | 'cancelScheduledNotificationAsync'
-  | 'dismissAllNotificationsAsync'
-> & {
-  getAllScheduledNotificationsAsync(): Promise<{ identifier: string }[]>;
-  openSettings(): Promise<void>;
-};
-
 const IOS_SLOTS = 64;
 const ANDROID_SLOTS = 128;
 
 function triggerOf(
   { trigger, at }: PlannedNotification,
   channelId: string,
-): Notifications.NotificationTriggerInput {
-  const { DAILY, WEEKLY, CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
+): NotificationTriggerInput {
+  const { DAILY, WEEKLY, CALENDAR, DATE } = SchedulableTriggerInputTypes;
   if (trigger.kind === 'daily') return { type: DAILY, channelId, ...hourAndMinute(trigger.time) };
   if (trigger.kind === 'weekly') {
     const weekday = trigger.weekday + 1;
@@ -81,7 +70,7 @@ export function createNotifier(openCentre: () => NotificationCentre): Notifier {
       body,
       sound: channel.sound,
       data: { inApp: true },
-      priority: Notifications.AndroidNotificationPriority.MAX,
+      priority: AndroidNotificationPriority.MAX,
       interruptionLevel: 'timeSensitive' as const,
     };
   }

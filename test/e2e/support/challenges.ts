@@ -1,5 +1,5 @@
 import type { Phone } from '../../../dev/driver/phone';
-import { addAlarm, buyPro, pair } from '../../../dev/driver/steps';
+import { setAlarm, buyPro, pair } from '../../../dev/driver/steps';
 
 export const WITH_CAMERA = { name: 'Ada', permissions: ['camera'] };
 
@@ -31,7 +31,7 @@ export async function questionCouple(newPhone) {
     newPhone({ name: 'Ravi' }),
   ]);
   await Promise.all([buyPro(sleeper), buyPro(author)]);
-  await addAlarm(sleeper, '07:00', async () => {
+  await setAlarm(sleeper, '07:00', async () => {
     await chooseChallenge(sleeper, /^Partner/);
     await sleeper.tap('Back');
   });

@@ -1,5 +1,5 @@
 import { at } from '../../../dev/driver/phone';
-import { addAlarm, pair } from '../../../dev/driver/steps';
+import { setAlarm, pair } from '../../../dev/driver/steps';
 
 export const KOLKATA = 'Asia/Kolkata';
 export const inKolkata = (time: string, daysOn = 0) => at(time, daysOn, KOLKATA);
@@ -18,7 +18,7 @@ export async function twoPhones(newPhone, standIns?) {
 /** Ravi in Kolkata has a shared alarm at 07:00. Ada in Los Angeles has the Partner tab open. */
 export async function couple(newPhone, standIns?) {
   const phones = await twoPhones(newPhone, standIns);
-  await addAlarm(phones.sleeper);
+  await setAlarm(phones.sleeper);
   await pair(phones.sleeper, phones.watcher);
   await phones.watcher.sees('Scheduled');
   return phones;
