@@ -29,7 +29,9 @@ export function EditorScreen() {
 
   function save() {
     if (!isTimeValid) return toast(NOT_A_TIME);
-    if (!accepted(saveAlarm(draft))) return;
+    // A deletion on another phone is final for that id, so this work is saved as a new alarm.
+    const wasDeleted = !stored && draft.updatedAt > 0;
+    if (!accepted(saveAlarm(wasDeleted ? { ...draft, id: draftAlarm().id } : draft))) return;
     finish();
     void askToRing();
   }

@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
+import { usableZone } from '@shared/time/zone';
 import type { Services } from '..';
 import { createSpeaker } from './speaker';
 
@@ -19,7 +20,9 @@ export const createDeviceServices = (): DeviceServices => ({
     settings() {
       // Asked of the system each time, because Hermes keeps the zone that it started in.
       const [{ timeZone, uses24hourClock }] = getCalendars();
-      return { timeZone: timeZone ?? 'UTC', uses24Hour: uses24hourClock === true };
+      // Hermes does not know every zone name that a phone does, and the alarm must ring regardless.
+      const usable = usableZone(timeZone ?? '', -new Date().getTimezoneOffset());
+      return { timeZone: usable, uses24Hour: uses24hourClock === true };
     },
     after(ms, run) {
       const timer = setTimeout(run, ms);
