@@ -1,3 +1,4 @@
+import { Refusal } from '@shared/api/refusals';
 import { setPreferences } from '@/flows/account/preferences';
 import { createInvite, joinInvite, unpair } from '@/flows/partner/pairing';
 import { numberedId } from '../support/chance';
@@ -31,6 +32,14 @@ test.each([
   await recover(phone);
   await settle();
   expect(phone.state.partnerStatus.displayName).toBe('Benjamin');
+});
+
+test("being turned away from the partner's status reveals an unpairing", async () => {
+  const { world, phone, publish } = await paired();
+  world.overrides.postStatus = () => Promise.reject(new Refusal('not-paired'));
+  phone.brokenListeners.add('status');
+  await publish({});
+  expect(phone.state).toMatchObject({ partnerStatus: null, questions: [] });
 });
 
 test('offline, the last known partner survives a restart', async () => {

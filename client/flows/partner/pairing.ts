@@ -1,7 +1,7 @@
 import type { User } from '@shared/model/user';
 import { INVITE_CODE_LENGTH } from '@shared/partner/invite';
 import { normalizeInviteCode } from '@shared/text';
-import { callServer, problemOf } from '../server';
+import { callServer, problemOf, refusalCode } from '../server';
 import type { Session } from '../session';
 import { mergeProfile } from '../sync/merge';
 
@@ -27,12 +27,23 @@ export async function joinInvite(session: Session, typed: string, requestId: str
   );
 }
 
+const UNPAIRED = { pairingId: null, partnerId: null };
+
+/** Losing sight of the partner can be the first news of an unpairing. An empty report asks. */
+export async function checkPairing(session: Session): Promise<void> {
+  const { pairingId } = session.store.getState().profile;
+  if (!pairingId) return;
+  const answer = await callServer(session, 'postStatus', { pairingId, reports: [] }).catch(
+    refusalCode,
+  );
+  const isSamePairing = session.store.getState().profile.pairingId === pairingId;
+  if (answer === 'not-paired' && isSamePairing) confirmProfile(session, UNPAIRED);
+}
+
 export async function unpair(session: Session): Promise<string | null> {
   const { pairingId } = session.store.getState().profile;
   if (!pairingId) return null;
   return problemOf(
-    callServer(session, 'unpair', { pairingId }).then(() =>
-      confirmProfile(session, { pairingId: null, partnerId: null }),
-    ),
+    callServer(session, 'unpair', { pairingId }).then(() => confirmProfile(session, UNPAIRED)),
   );
 }

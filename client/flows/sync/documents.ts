@@ -4,6 +4,7 @@ import { zoneOf } from '@shared/partner/mornings';
 import { clockGap } from '@shared/partner/view';
 import type { Database } from '@/services/backend';
 import { enqueueRepublish } from '../outbox/queue';
+import { checkPairing } from '../partner/pairing';
 import { serverNow } from '../server';
 import type { Session } from '../session';
 import { keepListening } from './listener';
@@ -25,6 +26,7 @@ export function followDocuments(session: Session, database: Database) {
           const knownGap = state.knownGap ?? clockGap(now, zoneOf(partnerStatus), timeZone);
           return { ...state, partnerStatus, knownGap };
         }),
+      onError: () => void checkPairing(session),
     }),
     keepListening<User | null>(session, {
       target: () => (runtime.getState().online ? userId : null),

@@ -8,6 +8,7 @@ interface Subscription<Value> {
   target(): string | null;
   open(observer: Observer<Value>): Unsubscribe;
   onValue(value: Value): void | Promise<void>;
+  onError?(): void;
 }
 
 /**
@@ -39,6 +40,7 @@ export function keepListening<Value>(session: Session, subscription: Subscriptio
       if (current !== own) return;
       close();
       cancelRetry = clock.after(backOff(failures++, chance.random), refresh);
+      subscription.onError?.();
     };
     // Values are handled in turn, and a failure starts over, so a cursor never passes unsaved news.
     let handled = Promise.resolve();

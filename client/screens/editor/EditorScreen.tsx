@@ -22,7 +22,7 @@ export function EditorScreen() {
   const routes = useRoutes();
   const { toast } = useApp();
   const { draft, stored, revise, finish } = useDraft();
-  const { accepted, askToRing, saveAlarm, deleteAlarm } = useAlarmActions();
+  const { accepted, askToRing, saveAlarm, deleteAlarm, draftAlarm } = useAlarmActions();
   const { startTestRing } = useWakeActions();
   const [isTimeValid, setTimeValid] = useState(true);
   const [isDeleting, setDeleting] = useState(false);
