@@ -39,12 +39,11 @@ export function useFeed() {
   const { months, ...status } = useMonths(newestFirst.slice(0, count));
   const rows = useMemo(() => months.flatMap(feedOf), [months]);
   const canLoadMore = months.length === count && count < newestFirst.length;
-  // A list with no rows never reaches its end, so a month that has been emptied is passed over.
-  if (canLoadMore && feedOf(months[count - 1] ?? NO_RECORDS).length === 0) setCount(count + 1);
+  // A list that has not grown never reaches its end again, so an emptied month is passed over.
+  const isLastEmpty = months.slice(-1).every((it) => it.events.length + it.nudges.length === 0);
+  if (canLoadMore && isLastEmpty) setCount(count + 1);
   return { rows, ...status, loadMore: () => canLoadMore && setCount(count + 1) };
 }
-
-const NO_RECORDS = { events: [], charges: [], nudges: [] };
 
 export function useStats(today: number) {
   const summaries = useSummaries();

@@ -88,6 +88,12 @@ export async function openSession(
     runtime.setState(online ? { online } : OFFLINE);
   }
 
+  /** With the latest months at hand, Activity and Stats open in one render. */
+  async function prepareHistory() {
+    await history.repair();
+    for (const { id } of history.index.getState().summaries.slice(-2)) await history.openMonth(id);
+  }
+
   let isActive = false;
   function activate() {
     if (isActive) return;
@@ -95,7 +101,7 @@ export async function openSession(
     onClose(lifecycle.onChange(() => void reconcile()));
     onClose(systemAlarm.onChange(() => void reconcile()));
     onClose(network.onChange(noteNetwork));
-    history.repair().catch(shell.report);
+    prepareHistory().catch(shell.report);
     void reconcile();
     void goOnline();
   }

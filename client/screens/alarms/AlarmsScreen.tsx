@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FREE_ALARMS } from '@shared/limits';
+import { MINUTE } from '@shared/time/units';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/layout';
@@ -24,6 +25,8 @@ export function AlarmsScreen() {
   const isPaired = useAccount((state) => state.partnerStatus !== null);
   const isDamaged = useAccount((state) => state.damageNotice);
   const now = useNow();
+  // A value that holds for a minute lets the cards that have not changed skip their render.
+  const minute = now - (now % MINUTE);
   const bottom = useBottomClearance();
   const [isOffering, setOffering] = useState(false);
   const create = () => (hasRoom ? routes.navigate('Editor', {}) : setOffering(true));
@@ -32,10 +35,10 @@ export function AlarmsScreen() {
     <Frame header={<TabHeader title="Alarms" />}>
       <PageList
         data={alarms}
-        extraData={now}
+        extraData={minute}
         extraRoom={sizes.control + space.md}
         initialNumToRender={3}
-        renderItem={({ item }) => <AlarmCard alarm={item} now={now} />}
+        renderItem={({ item }) => <AlarmCard alarm={item} now={minute} />}
         ListHeaderComponent={
           <Column gap="md">
             <AlarmNotices />
