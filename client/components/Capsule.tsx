@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, space, tint } from '@/constants/tokens';
+import { Button } from './Button';
 import { Inline } from './layout';
 import { Type } from './Type';
 
@@ -22,6 +23,21 @@ export function Capsule({ title, center, left, right }: Props) {
       {right}
     </Inline>
   );
+}
+
+export function BackCapsule({ title, onBack }: { title: string; onBack(): void }) {
+  const back = (
+    <Button
+      compact
+      iconOnly
+      kind="quiet"
+      tone="text"
+      icon="arrow-left"
+      label="Back"
+      onPress={onBack}
+    />
+  );
+  return <Capsule title={title} left={back} />;
 }
 
 const styles = StyleSheet.create({

@@ -86,7 +86,7 @@ export function ChoiceCard({
         <Touchable role="radio" aria-checked={chosen} onPress={onChoose} style={styles.choice}>
           {icon && <IconTile name={icon} tone={chosen ? 'action' : 'secondary'} />}
           <Column fill>
-            <Inline wrap style={styles.titleLine}>
+            <Inline wrap spread>
               <Type variant="strong" tone={chosen ? 'action' : 'text'} style={styles.title}>
                 {title}
               </Type>
@@ -111,7 +111,6 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: colors.action, backgroundColor: wash('action') },
   segment: { flexGrow: 1, paddingHorizontal: space.md },
-  titleLine: { justifyContent: 'space-between', rowGap: 0 },
   title: { maxWidth: '100%' },
   card: { paddingVertical: space.md },
   choice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -34,7 +34,7 @@ export function Stepper({
     />
   );
   return (
-    <Inline wrap style={styles.row}>
+    <Inline wrap spread>
       <Type variant="strong">{label}</Type>
       <Inline gap="xs">
         {stepBy(-step)}
@@ -48,6 +48,5 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between' },
   value: { minWidth: 76 },
 });

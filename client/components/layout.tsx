@@ -17,10 +17,16 @@ export function Inline({
   center,
   fill,
   wrap,
+  spread,
   style,
   ...view
-}: Props & { wrap?: boolean }) {
-  const own = [wrap && styles.wrap, center && styles.justified, fill && styles.fill];
+}: Props & { wrap?: boolean; spread?: boolean }) {
+  const own = [
+    wrap && styles.wrap,
+    spread && styles.spread,
+    center && styles.justified,
+    fill && styles.fill,
+  ];
   return <View {...view} style={[styles.inline, { gap: space[gap] }, own, style]} />;
 }
 
@@ -30,4 +36,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between', rowGap: 2 },
 });

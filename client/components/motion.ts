@@ -3,7 +3,7 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
 // React Native's own Animated serves the first screens, so that Reanimated need not load for them.
 
-export const glide = (value: Animated.Value, toValue: number, duration: number) =>
+const glide = (value: Animated.Value, toValue: number, duration: number) =>
   Animated.timing(value, {
     toValue,
     duration,

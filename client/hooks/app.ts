@@ -1,14 +1,11 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { AppState, Twinbell } from '@/flows/app';
+import { useProvided } from './useProvided';
 
 export const AppContext = createContext<Twinbell | null>(null);
 
-export function useApp(): Twinbell {
-  const app = use(AppContext);
-  if (!app) throw new Error('This screen must be inside the app.');
-  return app;
-}
+export const useApp = () => useProvided(AppContext);
 
 export const useAppState = <Value>(select: (state: AppState) => Value): Value =>
   useStore(useApp().state, select);

@@ -1,17 +1,14 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { hasPro } from '@shared/model/user';
 import type { Session } from '@/flows/session';
 import type { AccountState } from '@/stores/accountStore';
 import type { RuntimeState } from '@/stores/runtimeStore';
+import { useProvided } from './useProvided';
 
 export const SessionContext = createContext<Session | null>(null);
 
-export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) throw new Error('This screen needs a signed-in account.');
-  return session;
-}
+export const useSession = () => useProvided(SessionContext);
 
 export const useAccount = <Value>(select: (state: AccountState) => Value): Value =>
   useStore(useSession().store, select);

@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
  * The stored format: a header line, then one JSON line `[field, value]` for each record. A file
  * that is cut off, or holds one bad record, therefore loses that record and no other.
  */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 interface Field<Value> {
   schema: z.ZodMiniType;

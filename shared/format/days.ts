@@ -6,7 +6,7 @@ const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', '
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 export const fullWeekday = (weekday: number): string => WEEKDAYS[weekday] ?? '';
-export const shortWeekday = (weekday: number): string => fullWeekday(weekday).slice(0, 3);
+const shortWeekday = (weekday: number): string => fullWeekday(weekday).slice(0, 3);
 export const weekdayName = (day: number): string => shortWeekday(weekdayOfDay(day));
 
 const PATTERN_NAMES: Record<string, string> = {

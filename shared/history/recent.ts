@@ -5,7 +5,7 @@ import { keepsStreak } from './summary';
 
 export const LATENESS_DAYS = 30;
 
-export const minutesLate = ({ dismissedAt, scheduledAt }: Outcome): number =>
+const minutesLate = ({ dismissedAt, scheduledAt }: Outcome): number =>
   Math.max(0, ((dismissedAt ?? scheduledAt) - scheduledAt) / MINUTE);
 
 /** Null when there was no wake-up to measure. */

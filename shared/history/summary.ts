@@ -21,7 +21,7 @@ export const keepsStreak = (event: Pick<Outcome, 'status' | 'snoozeCount'>): boo
   event.status === 'awake' && event.snoozeCount <= STREAK_SNOOZES;
 
 /** One total for each currency. */
-export function sumMoney(amounts: readonly Money[]): Money[] {
+function sumMoney(amounts: readonly Money[]): Money[] {
   const totals = new Map<string, number>();
   for (const { currency, amountCents } of amounts) {
     totals.set(currency, (totals.get(currency) ?? 0) + amountCents);

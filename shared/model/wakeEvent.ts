@@ -57,7 +57,6 @@ export const liveEventSchema = z.extend(wakeEventSchema, {
 
 export type Outcome = z.infer<typeof outcomeSchema>;
 export type WakeEvent = z.infer<typeof wakeEventSchema>;
-export type WakeStatus = WakeEvent['status'];
 export type LiveEvent = z.infer<typeof liveEventSchema>;
 export type Challenge = z.infer<typeof challengeSchema>;
 export type ChallengeOf<Type extends Challenge['type']> = Extract<Challenge, { type: Type }>;

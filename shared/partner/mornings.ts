@@ -14,7 +14,7 @@ export const zoneOf = (snapshot: StatusSnapshot): string =>
   usableZone(snapshot.timeZone, snapshot.utcOffsetMinutes);
 
 /** A shared alarm's occurrences in `(from, until]` that no phone has reported. */
-export function unreported(
+function unreported(
   snapshot: StatusSnapshot,
   alarm: SharedAlarm,
   from: number,

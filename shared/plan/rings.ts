@@ -9,7 +9,7 @@ import { dayOfDate, weekdayOfDay } from '../time/zone';
 import { makesSound, missedAt } from '../wake/event';
 
 /** A weekly trigger cannot skip one firing, so dated ones stand in for it this many times. */
-export const DATED_WEEKS = 6;
+const DATED_WEEKS = 6;
 
 export interface PlanInput {
   alarms: readonly Alarm[];

@@ -28,7 +28,7 @@ let replaced = {};
 /** Hands the functions other services until the test ends. */
 export const replaceServices = (services) => (replaced = services);
 
-export const servicesFor = (request) => ({
+const servicesFor = (request) => ({
   ...devServices({ db, auth, logError, hubUrl: servers.hub.url }, request),
   ...replaced,
 });

@@ -5,9 +5,8 @@ import type { Mishap } from './story';
 
 export type Tally = Record<string, number>;
 
-export const isEventOf =
-  (due: Due) => (event: { alarmId: string; scheduledAt: number; time: string }) =>
-    event.scheduledAt === due.at && event.alarmId === due.alarm.id && event.time === due.alarm.time;
+const isEventOf = (due: Due) => (event: { alarmId: string; scheduledAt: number; time: string }) =>
+  event.scheduledAt === due.at && event.alarmId === due.alarm.id && event.time === due.alarm.time;
 
 /** A phone and the oracle, kept in step and compared at every turn. */
 export class Run {

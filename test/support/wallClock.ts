@@ -39,7 +39,7 @@ function offsetReader(timeZone: string) {
 const readers: Record<string, (at: number) => number> = {};
 const offsetsOf = (zone: string) => (readers[zone] ??= offsetReader(zone));
 
-export const dayAt = (at: number, zone: string) => Math.floor((at + offsetsOf(zone)(at)) / DAY);
+const dayAt = (at: number, zone: string) => Math.floor((at + offsetsOf(zone)(at)) / DAY);
 export const dateOf = (day: number) => new Date(day * DAY).toISOString().slice(0, 10);
 
 /** When the clocks first show a time. One that they skip is read on the earlier offset. */

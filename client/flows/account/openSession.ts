@@ -81,13 +81,6 @@ export async function openSession(
     }
   }
 
-  function noteNetwork(online: boolean) {
-    const { alarmsAreCurrent: wasHeard, inContact, clockSkew, ...former } = runtime.getState();
-    const isLostNow = wasHeard && inContact && former.online && !online;
-    if (isLostNow) runtime.setState({ contactLostAt: clock.now() + clockSkew });
-    runtime.setState(online ? { online } : OFFLINE);
-  }
-
   /** With the latest months at hand, Activity and Stats open in one render. */
   async function prepareHistory() {
     await history.repair();
@@ -100,7 +93,7 @@ export async function openSession(
     isActive = true;
     onClose(lifecycle.onChange(() => void reconcile()));
     onClose(systemAlarm.onChange(() => void reconcile()));
-    onClose(network.onChange(noteNetwork));
+    onClose(network.onChange((online) => runtime.setState(online ? { online } : OFFLINE)));
     prepareHistory().catch(shell.report);
     void reconcile();
     void goOnline();

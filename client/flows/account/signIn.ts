@@ -14,7 +14,7 @@ import { explain } from '../server';
 import type { Session } from '../session';
 import { nameProblem } from './preferences';
 
-export const MIN_PASSWORD = 8;
+const MIN_PASSWORD = 8;
 
 /** What is wrong, by the field that it belongs beside. Empty when all went well. */
 export type FormProblems = Partial<Record<'name' | 'email' | 'password' | 'form', string>>;

@@ -1,6 +1,8 @@
 import type { Backend } from '@/services/backend';
+import type { RuntimeState } from '@/stores/runtimeStore';
 import { watchStore } from '../money/store';
 import { receivePush } from '../partner/nudges';
+import { serverNow } from '../server';
 import type { Session } from '../session';
 import { startOutbox } from '../outbox/outbox';
 import { followDocuments } from './documents';
@@ -8,6 +10,8 @@ import { followFeeds } from './feeds';
 
 /** What the listeners' targets depend on, besides the login and the pairing. */
 const LISTENER_FACTS = ['online', 'profileIsCurrent', 'damagedMonths'] as const;
+
+const isHearing = ({ inContact, alarmsAreCurrent }: RuntimeState) => inContact && alarmsAreCurrent;
 
 /** Starts all that needs the server, and returns a way to send what is still queued. */
 export function connect(session: Session, { logins, database, push }: Backend) {
@@ -27,6 +31,8 @@ export function connect(session: Session, { logins, database, push }: Backend) {
   [
     push.onReceive((message) => receivePush(session, message)),
     runtime.subscribe((state, former) => {
+      if (isHearing(former) && !isHearing(state))
+        runtime.setState({ contactLostAt: serverNow(session) });
       const isBack = state.login !== former.login || (state.online && !former.online);
       if (isBack) void visitStore();
       const heardAgain = state.inContact && !former.inContact;

@@ -5,7 +5,6 @@ import { clockGap } from '@shared/partner/view';
 import type { Database } from '@/services/backend';
 import { enqueueRepublish } from '../outbox/queue';
 import { checkPairing } from '../partner/pairing';
-import { serverNow } from '../server';
 import type { Session } from '../session';
 import { keepListening } from './listener';
 import { mergeProfile, mergeQuestions } from './merge';
@@ -13,7 +12,6 @@ import { mergeProfile, mergeQuestions } from './merge';
 export function followDocuments(session: Session, database: Database) {
   const { store, runtime, change } = session;
   const { userId } = session.login;
-  const target = () => userId;
   const pairing = () => store.getState().profile.pairingId;
 
   return [
@@ -37,14 +35,9 @@ export function followDocuments(session: Session, database: Database) {
       },
     }),
     keepListening<boolean>(session, {
-      target,
+      target: () => userId,
       open: (observer) => database.watchContact(userId, observer),
-      onValue(inContact) {
-        const { alarmsAreCurrent: wasHeard, online } = runtime.getState();
-        if (wasHeard && online && !inContact)
-          runtime.setState({ contactLostAt: serverNow(session) });
-        runtime.setState({ inContact });
-      },
+      onValue: (inContact) => runtime.setState({ inContact }),
     }),
     keepListening<StatusSnapshot | null>(session, {
       target: pairing,

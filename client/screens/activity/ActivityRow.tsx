@@ -21,7 +21,7 @@ function Entry({
   return (
     <Card accessible role="article" style={styles.entry}>
       <View style={[styles.edge, { backgroundColor: colors[tone] }]} />
-      <Inline wrap style={styles.spread}>
+      <Inline wrap spread>
         <Type variant="strong" style={styles.wraps}>
           {title}
         </Type>
@@ -90,6 +90,5 @@ export const ActivityRow = memo(function ActivityRow({
 const styles = StyleSheet.create({
   entry: { gap: 2, paddingVertical: space.md, paddingLeft: 20, overflow: 'hidden' },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  spread: { justifyContent: 'space-between', rowGap: 0 },
   wraps: { maxWidth: '100%' },
 });

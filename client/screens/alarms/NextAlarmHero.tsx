@@ -31,7 +31,7 @@ function Upcoming({ next: { alarm, occurrence }, now }: { next: NextAlarm; now: 
     <>
       <Column>
         <Type variant="caption">{`Next alarm · ${formatDate(occurrence.localDate, localDay(now, timeZone))}`}</Type>
-        <Inline wrap style={styles.spread}>
+        <Inline wrap spread>
           <ClockDigits time={alarm.time} uses24Hour={uses24Hour} variant="hero" />
           <Column>
             <Type variant="strong" tone="action">{`in ${formatSpan(wait)}`}</Type>
@@ -92,6 +92,5 @@ export function NextAlarmHero({ now }: { now: number }) {
 
 const styles = StyleSheet.create({
   hero: { gap: space.sm },
-  spread: { justifyContent: 'space-between', rowGap: 0 },
   action: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import type { LiveEvent } from '@shared/model/wakeEvent';
 import { makesSound } from '@shared/wake/event';
-import { Button } from '@/components/Button';
-import { Capsule } from '@/components/Capsule';
+import { BackCapsule } from '@/components/Capsule';
 import { useWakeActions } from '@/hooks/wake';
 import { NudgeBanner } from '../common/NudgeBanner';
 import { GetUpChallenge } from './GetUpChallenge';
@@ -22,20 +21,7 @@ export function ChallengeScreen({ event }: { event: LiveEvent }) {
   const header = (
     <>
       <NudgeBanner />
-      <Capsule
-        title={TITLES[event.mode]}
-        left={
-          <Button
-            compact
-            iconOnly
-            kind="quiet"
-            tone="text"
-            icon="arrow-left"
-            label="Back"
-            onPress={back}
-          />
-        }
-      />
+      <BackCapsule title={TITLES[event.mode]} onBack={back} />
     </>
   );
   switch (challenge.type) {

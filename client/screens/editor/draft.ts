@@ -1,5 +1,6 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import type { Alarm } from '@shared/model/alarm';
+import { useProvided } from '@/hooks/useProvided';
 
 interface Draft {
   draft: Alarm;
@@ -12,8 +13,4 @@ interface Draft {
 
 export const DraftContext = createContext<Draft | null>(null);
 
-export function useDraft(): Draft {
-  const draft = use(DraftContext);
-  if (!draft) throw new Error('This screen must be inside the alarm editor.');
-  return draft;
-}
+export const useDraft = () => useProvided(DraftContext);

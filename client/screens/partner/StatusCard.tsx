@@ -30,7 +30,7 @@ function SentNudges({ view }: { view: StatusView }) {
     <Column gap="xs" aria-live="polite">
       <Type variant="caption">Your nudges</Type>
       {nudges.reverse().map((nudge) => (
-        <Inline wrap key={nudge.id} style={styles.spread}>
+        <Inline wrap key={nudge.id} spread>
           <Type variant="small" tone="text" style={styles.wraps}>
             {nudge.message}
           </Type>
@@ -104,6 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     borderWidth: 3,
   },
-  spread: { justifyContent: 'space-between' },
   wraps: { maxWidth: '100%' },
 });

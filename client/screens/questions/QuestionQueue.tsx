@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { MAX_QUEUED_QUESTIONS } from '@shared/limits';
 import { sortedBy } from '@shared/lists';
 import type { PartnerChallenge } from '@shared/model/partner';
@@ -18,7 +17,7 @@ function QueuedQuestion({ id, question, askedAt, answeredAt }: PartnerChallenge)
   return (
     <Card>
       <Type variant="strong">{question}</Type>
-      <Inline wrap style={styles.spread}>
+      <Inline wrap spread>
         {answeredAt === null ? (
           <Chip icon="clock" label={askedAt === null ? 'Waiting' : 'Asked, not answered'} />
         ) : (
@@ -54,7 +53,3 @@ export function QuestionQueue() {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between' },
-});

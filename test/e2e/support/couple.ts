@@ -1,7 +1,7 @@
 import { at } from '../../../dev/driver/phone';
 import { setAlarm, pair } from '../../../dev/driver/steps';
 
-export const KOLKATA = 'Asia/Kolkata';
+const KOLKATA = 'Asia/Kolkata';
 export const inKolkata = (time: string, daysOn = 0) => at(time, daysOn, KOLKATA);
 
 export async function twoPhones(newPhone, standIns?) {
