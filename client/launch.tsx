@@ -9,6 +9,8 @@ import type { Services } from '@/services';
 
 export type FrameProps = PropsWithChildren<{ app: Twinbell }>;
 
+const TIME_TO_REPORT = 1500;
+
 const Unframed = ({ children }: FrameProps) => children;
 
 /** Starts the app on the services that an entry point has built. */
@@ -21,9 +23,9 @@ export function launch(services: Services, Frame: ComponentType<FrameProps> = Un
     const crash = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {
       app.report(error);
-      // Ending the process would end the sound.
+      // Ending the process would end the sound, and ending it at once would lose the report.
       const isLive = Boolean(app.state.getState().session?.store.getState().live.length);
-      crash(error, isFatal && !isLive);
+      setTimeout(() => crash(error, isFatal && !isLive), isFatal ? TIME_TO_REPORT : 0);
     });
   }
   if (Platform.OS === 'android') {

@@ -11,7 +11,7 @@ import { Type } from './Type';
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose(): void;
-  /** Floats in the middle, as a dialog does, in place of rising from the bottom. */
+  /** Floats in the middle as a dialog, which a stray tap beside it does not close. */
   centered?: boolean;
 }
 
@@ -31,7 +31,9 @@ export function Sheet({ title, onClose, centered, children }: SheetProps) {
         behavior="padding"
         style={[styles.scrim, centered && styles.middle, { paddingTop: insets.top + space.lg }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {!centered && (
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        )}
         <Rise from={24} style={[styles.panel, centered && styles.floating]}>
           <ScrollView
             tabIndex={0}

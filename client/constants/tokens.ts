@@ -49,7 +49,7 @@ export const typeScale = {
   hero: { font: fonts.heavy, size: 48, line: 56, maxScale: 1 },
   time: { font: fonts.heavy, size: 42, line: 50, maxScale: 1.1 },
   display: { font: fonts.heavy, size: 32, line: 40, maxScale: 1.1 },
-  title: { font: fonts.heavy, size: 24, line: 32, maxScale: 1.5 },
+  title: { font: fonts.heavy, size: 24, line: 32, maxScale: 1.35 },
   heading: { font: fonts.bold, size: 20, line: 28, maxScale: 1.7 },
   bar: { font: fonts.heavy, size: 19, line: 26, maxScale: 1.2 },
   period: { font: fonts.bold, size: 15, line: 19, maxScale: 1.2 },

@@ -152,3 +152,31 @@ test('sounds preview one at a time, and a surprise rings as its notification doe
     weekly.find((it) => it.trigger.weekday === 2).content.sound.replace('.wav', ''),
   );
 });
+
+test('a new alarm takes the default sound from Settings', async ({ phone }) => {
+  await phone.tap('Settings');
+  await phone.tap(/^Default sound/);
+  await phone.tap(/^Heavy Sleeper/, 'radio');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await setAlarm(phone);
+  await phone.tap(/^More for/);
+  await phone.tap(/^Test ring/);
+  await phone.hears('heavy_sleeper');
+  await phone.tap('End test');
+  await phone.isSilent();
+});
+
+test('months away fill in as misses, and Activity scrolls back through them all', async ({
+  phone,
+}) => {
+  await setAlarm(phone);
+  await phone.restart(at('12:00', 95));
+  await phone.tap('Activity', 'tab');
+  await phone.text('never stopped').first().hover();
+  expect(await phone.role('article').count()).toBeLessThan(30);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    await expect(phone.role('heading', 'Mon 7 Jun')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+});

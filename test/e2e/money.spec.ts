@@ -34,6 +34,10 @@ test('acceptance 5: a paid snooze is silent for its length and is charged once',
   expect(await countOnServer(phone, 'charges')).toBe(1);
   const [event] = (await onServer(phone, '/wakeEvents')).documents;
   expect(event.fields.paidAmountCents).toEqual({ integerValue: '99' });
+
+  await phone.tap('Stand-ins');
+  await phone.tap('Refund last purchase');
+  await phone.sees(/0\.99, refunded/);
 });
 
 test('acceptance 6: a cancelled, refused or offline purchase leaves it ringing, uncharged', async ({

@@ -1,4 +1,5 @@
 import { APP_URL, at } from '../../dev/driver/phone';
+import { inspect } from './support/inspect';
 import { countOnServer } from './support/server';
 import {
   setAlarm,
@@ -63,6 +64,11 @@ test('acceptance 9: a miss resets the streak and keeps the longest', async ({ ph
     await wakeUp(phone);
   }
   await phone.sees('Your streak is 3 days');
+  await phone.waitUntil(at('07:00', 3));
+  await phone.tap(SNOOZE);
+  await phone.waitUntil(at('07:10', 3));
+  await phone.sees('This snooze ends your 3-day streak');
+  await inspect(phone, 'ringing-warning');
   await phone.waitUntil(at('07:59', 3));
   await phone.hears('twin_bell');
   await phone.waitUntil(at('08:00', 3));
@@ -130,6 +136,7 @@ test('damaged storage is reported and set aside, and the good alarm rings', asyn
   await phone.restart(at('07:05'));
   await wakeUp(phone);
   await phone.sees("Some saved data couldn't be read");
+  await inspect(phone, 'damage');
   await expect(phone.role('switch', '09:00 alarm')).toBeChecked();
   expect(await phone.page.evaluate(() => Object.values(localStorage))).toContain(damaged);
 });
@@ -147,6 +154,7 @@ test('a screen that crashes while ringing keeps the sound and still offers the c
     window.session().history.index.setState({ summaries: [null] });
   });
   await phone.sees('The alarm screen ran into a problem');
+  await inspect(phone, 'rescue');
   expect(Object.keys((await report).postDataJSON()).sort()).toEqual([
     'appVersion',
     'frames',
@@ -159,4 +167,6 @@ test('a screen that crashes while ringing keeps the sound and still offers the c
     await phone.tap('Check answer');
   }
   await phone.isSilent();
+  await phone.sees('Your alarms are safe');
+  await inspect(phone, 'crash');
 });
