@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { clockFace } from '@shared/format/clock';
 import type { Tone, TypeVariant } from '@/constants/tokens';
+import { Inline } from './layout';
 import { Type } from './Type';
 
 interface Props {
@@ -9,12 +11,21 @@ interface Props {
   tone?: Tone;
 }
 
+/** Two texts side by side, since on Android a nested one's line height can clip the digits. */
 export function ClockDigits({ time, uses24Hour, variant, tone }: Props) {
   const { hour, minute, period } = clockFace(time, uses24Hour);
   return (
-    <Type variant={variant} tone={tone}>
-      {`${hour}:${minute}`}
-      {period && <Type variant="period" tone="secondary">{`\u00A0${period}`}</Type>}
-    </Type>
+    <Inline gap="xs" style={styles.face}>
+      <Type variant={variant} tone={tone}>{`${hour}:${minute}`}</Type>
+      {period && (
+        <Type variant="period" tone="secondary">
+          {period}
+        </Type>
+      )}
+    </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'baseline' },
+});
