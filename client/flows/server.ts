@@ -29,6 +29,16 @@ export async function callServer<Name extends FunctionName>(
   return result;
 }
 
+/** With no news, this only has the server publish the shared schedule again. */
+export const syncAlarms = (session: Session, news: Partial<RequestOf<'syncAlarms'>> = {}) =>
+  callServer(session, 'syncAlarms', {
+    alarms: [],
+    deletions: [],
+    timeZone: session.store.getState().watchedZone,
+    signedOut: false,
+    ...news,
+  });
+
 export const refusalCode = (error: unknown): RefusalCode =>
   error instanceof Refusal ? error.code : 'unreachable';
 

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { proProductId, type ProPlan } from '@shared/products';
-import { buyPro, restorePurchases } from '@/flows/money/pro';
+import { buyPro, restorePurchases, STORE_UNAVAILABLE } from '@/flows/money/pro';
 import { refreshPrices } from '@/flows/money/store';
 import { useAccount, useBound, useRuntime, useSession } from './session';
+
+export { STORE_UNAVAILABLE };
 
 const FLOWS = { buyPro, restorePurchases };
 

@@ -1,7 +1,7 @@
 import { SECOND } from '@shared/time/units';
 import { accountPrefix } from '@/stores/keys';
 import type { Twinbell } from '../app';
-import { callServer, problemOf } from '../server';
+import { callServer, problemOf, syncAlarms } from '../server';
 import type { Session } from '../session';
 import { within } from '../timing';
 import { tell } from '../wake/challenge';
@@ -25,9 +25,7 @@ export async function signOut(app: Twinbell, session: Session): Promise<void> {
   await within(clock, FAREWELL_WAIT, app.flush());
   if (divertToChallenge(session)) return;
   await app.leave(async () => {
-    const timeZone = session.store.getState().watchedZone;
-    const withdrawal = { alarms: [], deletions: [], timeZone, signedOut: true };
-    await within(clock, FAREWELL_WAIT, problemOf(callServer(session, 'syncAlarms', withdrawal)));
+    await within(clock, FAREWELL_WAIT, problemOf(syncAlarms(session, { signedOut: true })));
     const signingOut = backend().then(({ logins }) => logins.signOut());
     await within(clock, FAREWELL_WAIT, signingOut);
   });

@@ -8,7 +8,7 @@ import type { Session } from '../session';
 import { within } from '../timing';
 import { billingFor, claimPro } from './store';
 
-const STORE_UNAVAILABLE = "The store isn't available just now.";
+export const STORE_UNAVAILABLE = "The store isn't available just now.";
 
 const FAILURES: Record<PurchaseFailure, string> = {
   cancelled: 'Purchase cancelled. You were not charged.',

@@ -1,7 +1,7 @@
 import { paymentId } from '@shared/ids';
 import { BATCH } from '@shared/limits';
 import type { OutboxKind } from '@/stores/outboxEntry';
-import { callServer } from '../server';
+import { callServer, syncAlarms } from '../server';
 import type { Session } from '../session';
 import type { Sender } from './lane';
 
@@ -24,15 +24,13 @@ export const SENDERS: { [Kind in OutboxKind]: Sender<Kind> } = {
   alarm: {
     batchSize: BATCH.alarms,
     async send(session, batch) {
-      const { alarms, watchedZone } = session.store.getState();
+      const { alarms } = session.store.getState();
       const ids = batch.map(({ alarmId }) => alarmId);
-      const { refusedIds } = await callServer(session, 'syncAlarms', {
+      const { refusedIds } = await syncAlarms(session, {
         alarms: alarms.filter(({ id }) => ids.includes(id)),
         deletions: batch.flatMap(({ alarmId: id, deletedAt }) =>
           id !== null && deletedAt !== null ? [{ id, deletedAt }] : [],
         ),
-        timeZone: watchedZone,
-        signedOut: false,
       });
       session.store.setState(({ refusedAlarmIds }) => ({
         refusedAlarmIds: [...refusedAlarmIds.filter((id) => !ids.includes(id)), ...refusedIds],
@@ -52,9 +50,7 @@ export const SENDERS: { [Kind in OutboxKind]: Sender<Kind> } = {
     async send(session, [{ patch }]) {
       await (await database(session)).savePreferences(session.login.userId, patch);
       if (!('displayName' in patch || 'nudgesMuted' in patch)) return;
-      const timeZone = session.store.getState().watchedZone;
-      const republish = { alarms: [], deletions: [], timeZone, signedOut: false };
-      await callServer(session, 'syncAlarms', republish);
+      await syncAlarms(session);
     },
   },
   purchase: {

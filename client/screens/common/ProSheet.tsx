@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Type } from '@/components/Type';
 import { CHALLENGES } from '@/constants/wording';
 import { useApp } from '@/hooks/app';
-import { useProActions, useProPrices } from '@/hooks/pro';
+import { STORE_UNAVAILABLE, useProActions, useProPrices } from '@/hooks/pro';
 import { useProfile } from '@/hooks/session';
 import { useTask } from '@/hooks/useTask';
 
@@ -74,7 +74,7 @@ export function ProSheet({ reason, onClose }: { reason: string; onClose(): void 
         ))}
       </Column>
       <Type variant="small">{PLANS[plan].terms}</Type>
-      <Problem text={hasAsked && !isPriced ? "The store isn't available just now." : outcome} />
+      <Problem text={hasAsked && !isPriced ? STORE_UNAVAILABLE : outcome} />
       <Button
         label={PLANS[plan].action}
         disabled={!isPriced}
