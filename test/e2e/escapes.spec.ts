@@ -2,11 +2,9 @@ import { APP_URL, at } from '../../dev/driver/phone';
 import { setAlarm, answer, problemOn, SNOOZE, solve } from '../../dev/driver/steps';
 import { expect, test } from './support/test';
 
-const onAudio = (phone, change) =>
-  phone.page.evaluate(
-    (patch) => window.audioElements.forEach((it) => Object.assign(it, patch)),
-    change,
-  );
+/** Preloading makes idle audio elements too, before or after the one that rings. */
+const playerOf = ({ page }) =>
+  page.evaluateHandle(() => window.audioElements.find((it) => !it.paused));
 
 const WHILE_RINGING = {
   reloading: (phone) => phone.page.reload(),
@@ -23,12 +21,17 @@ const WHILE_RINGING = {
     await page.mouse.move(380, 400, { steps: 5 });
     await page.mouse.up();
   },
-  'the media pause button': ({ page }) =>
-    page.evaluate(() => window.audioElements.forEach((it) => it.pause())),
-  'muting the player and turning it down': (phone) => onAudio(phone, { muted: true, volume: 0 }),
+  'the media pause button': async (phone) => (await playerOf(phone)).evaluate((it) => it.pause()),
+  'muting the player and turning it down': async (phone) =>
+    (await playerOf(phone)).evaluate((it) => Object.assign(it, { muted: true, volume: 0 })),
   'waiting for the sound to end': async (phone) => {
-    await onAudio(phone, { currentTime: 23.8 });
-    await phone.page.waitForFunction(() => window.audioElements.at(-1).currentTime < 20);
+    const player = await playerOf(phone);
+    const nearTheEnd = await player.evaluate((it) => {
+      it.currentTime = it.duration - 0.2;
+      return it.currentTime;
+    });
+    expect(nearTheEnd).toBeGreaterThan(20);
+    await expect.poll(() => player.evaluate((it) => it.currentTime)).toBeLessThan(20);
   },
   'going offline': (phone) => phone.goOffline(),
   'setting the clock back': (phone) => phone.restart(at('05:00')),
