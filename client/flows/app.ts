@@ -1,10 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import type { User } from '@shared/model/user';
+import { SECOND } from '@shared/time/units';
 import type { Services } from '@/services';
 import type { Login } from '@/services/identity';
-import { openLoginStore } from '@/stores/loginStore';
+import { openLoginStore, type Farewell } from '@/stores/loginStore';
+import { sendFarewell, type FarewellSender } from './account/farewell';
 import { openSession, type OpenSession } from './account/openSession';
 import type { Session } from './session';
+import { within } from './timing';
+
+const LONGEST_FLUSH = 4 * SECOND;
 
 export interface AppState {
   phase: 'starting' | 'ready' | 'storage-failed';
@@ -16,6 +21,7 @@ export interface AppState {
 export function createTwinbell(services: Services) {
   const state = createStore<AppState>(() => ({ phase: 'starting', session: null, toast: null }));
   let current: OpenSession | null = null;
+  let leaving: FarewellSender | null = null;
   let starting: Promise<void> | null = null;
 
   const toast = (message: string) => state.setState({ toast: { message } });
@@ -31,8 +37,9 @@ export function createTwinbell(services: Services) {
   async function resumeStoredLogin() {
     try {
       const stored = await openLoginStore(services.storage);
-      const { login } = stored.getState();
+      const { login, farewell } = stored.getState();
       show(login && (await openSession({ services, toast, report }, login)));
+      keepSending(farewell);
       if (stored.wasDamaged && !login)
         toast("Your saved sign-in couldn't be read. Please sign in.");
     } catch (error) {
@@ -42,10 +49,21 @@ export function createTwinbell(services: Services) {
     }
   }
 
-  async function storeLogin(login: Login | null) {
+  async function storeLogin(login: Login | null, farewell: Farewell | null = null) {
     const stored = await openLoginStore(services.storage);
-    stored.setState({ login });
+    stored.setState({ login, farewell });
     await stored.save();
+  }
+
+  function keepSending(farewell: Farewell | null) {
+    leaving?.stop();
+    leaving = farewell && sendFarewell(services, farewell, () => storeLogin(null).catch(report));
+  }
+
+  /** Gives whatever waits for the server a few seconds to leave. */
+  async function flush() {
+    const sender = leaving ?? current;
+    if (sender) await within(services.clock, LONGEST_FLUSH, sender.flush());
   }
 
   return {
@@ -56,9 +74,10 @@ export function createTwinbell(services: Services) {
     /** Reads the stored account and starts any alarm that is due. It touches no network. */
     start: () => (starting ??= resumeStoredLogin()),
     activate: () => current?.activate(),
-    flush: async () => current?.flush(),
+    flush,
 
     async enter(login: Login, profile: User) {
+      keepSending(null);
       const opened = await openSession({ services, toast, report }, login, profile);
       await opened.session.store.save().catch(report);
       await storeLogin(login).catch(report);
@@ -66,11 +85,12 @@ export function createTwinbell(services: Services) {
       opened.activate();
     },
 
-    /** Disarms the phone, runs `farewell` while the login is still good, and shows Sign-in. */
-    async leave(farewell: () => Promise<unknown>) {
+    /** Disarms the phone, runs `lastly`, and shows Sign-in. */
+    async leave(farewell: Farewell | null, lastly: () => Promise<unknown>) {
       await current?.close();
-      await storeLogin(null).catch(report);
-      await farewell().catch(report);
+      await storeLogin(null, farewell).catch(report);
+      keepSending(farewell);
+      await lastly().catch(report);
       show(null);
     },
   };

@@ -29,15 +29,19 @@ export async function callServer<Name extends FunctionName>(
   return result;
 }
 
+type SyncRequest = RequestOf<'syncAlarms'>;
+
 /** With no news, this only has the server publish the shared schedule again. */
-export const syncAlarms = (session: Session, news: Partial<RequestOf<'syncAlarms'>> = {}) =>
-  callServer(session, 'syncAlarms', {
-    alarms: [],
-    deletions: [],
-    timeZone: session.store.getState().watchedZone,
-    signedOut: false,
-    ...news,
-  });
+export const syncRequest = (timeZone: string, news?: Partial<SyncRequest>): SyncRequest => ({
+  alarms: [],
+  deletions: [],
+  timeZone,
+  signedOutAt: null,
+  ...news,
+});
+
+export const syncAlarms = (session: Session, news?: Partial<SyncRequest>) =>
+  callServer(session, 'syncAlarms', syncRequest(session.store.getState().watchedZone, news));
 
 export const refusalCode = (error: unknown): RefusalCode =>
   error instanceof Refusal ? error.code : 'unreachable';

@@ -11,7 +11,7 @@ const except = <T extends { id: string }>(items: T[], gone: readonly { id: strin
   items.filter((item) => !gone.some(({ id }) => id === item.id));
 
 export const syncAlarms: Handler<'syncAlarms'> = async (request, { db, now, userId }) => {
-  const { timeZone, signedOut } = request;
+  const { timeZone, signedOutAt } = request;
   requireKnownZone(timeZone);
   const refOf = ({ id }: { id: string }) => alarmsOf(db, userId).doc(id);
 
@@ -33,7 +33,7 @@ export const syncAlarms: Handler<'syncAlarms'> = async (request, { db, now, user
     tx.update(users(db).doc(userId), { timeZone });
     tx.set(
       statuses(db).doc(userId),
-      publishSchedule(account.status, { user, alarms, changes, signedOut }, now()),
+      publishSchedule(account.status, { user, alarms, changes, signedOutAt }, now()),
     );
     return { refusedIds };
   });

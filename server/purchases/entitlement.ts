@@ -39,7 +39,7 @@ export async function saveProRow(
 
   if (user.proStatus !== before.proStatus) {
     const alarms = await readMatches(liveAlarms(db, userId));
-    const publication = { user, alarms, changes: [], signedOut: status.signedOut };
+    const publication = { user, alarms, changes: [], signedOutAt: status.signedOut ? now() : null };
     tx.set(statuses(db).doc(userId), publishSchedule(status, publication, now()));
   }
   tx.update(users(db).doc(userId), entitlement);

@@ -25,8 +25,8 @@ export const requestSchemas = {
     alarms: field.listOf(alarmSchema, BATCH.alarms),
     deletions: field.listOf(deletedAlarmSchema, BATCH.alarms),
     timeZone: field.zoneName,
-    /** Withdraws the shared schedule until a phone syncs again. */
-    signedOut: z.boolean(),
+    /** Withdraws the shared schedule from that moment, until a phone syncs again. */
+    signedOutAt: z.nullable(field.instant),
   }),
 
   createInvite: nothing,

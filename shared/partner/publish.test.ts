@@ -21,7 +21,7 @@ const awake = reports.at(-1);
 const publish = (snapshot, now, change = {}) =>
   publishSchedule(
     snapshot,
-    { user, alarms: [alarm], changes: [], signedOut: false, ...change },
+    { user, alarms: [alarm], changes: [], signedOutAt: null, ...change },
     now,
   );
 const saving = (change) => {
@@ -62,8 +62,16 @@ describe('publishSchedule', () => {
   });
 
   test('nothing is missed while signed out', () => {
-    const signedOut = publish(scheduled, SEVEN - HOUR, { signedOut: true });
+    const signedOut = publish(scheduled, SEVEN - HOUR, { signedOutAt: SEVEN - HOUR });
     expect(story(publish(signedOut, SEVEN + HOUR), SEVEN + DAY)).toEqual(['06-08 07:00 ringing']);
+  });
+
+  test('a sign-out made offline takes back the mornings derived since, and no earlier one', () => {
+    const now = SEVEN + 3 * DAY;
+    for (const snapshot of [scheduled, publish(scheduled, SEVEN + 2 * DAY)]) {
+      const withdrawn = publish(snapshot, now, { signedOutAt: SEVEN + 2 * HOUR });
+      expect(story(withdrawn, now + DAY)).toEqual(['06-07 07:00 missed']);
+    }
   });
 
   test('a one-off alarm rings once, however often it is republished', () => {

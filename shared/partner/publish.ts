@@ -71,18 +71,21 @@ interface Publication {
   alarms: readonly Alarm[];
   /** What this sync changed. An edit made offline takes effect from when it was made. */
   changes: readonly (Alarm | DeletedAlarm)[];
-  signedOut: boolean;
+  /** Like an edit, a sign-out may reach the server late. */
+  signedOutAt: number | null;
 }
 
 export function publishSchedule(
   snapshot: StatusSnapshot,
-  { user, alarms, changes, signedOut }: Publication,
+  { user, alarms, changes, signedOutAt }: Publication,
   now: number,
 ): StatusSnapshot {
   const changeTimes = new Map(
     changes.map((it) => [it.id, 'deletedAt' in it ? it.deletedAt : it.updatedAt]),
   );
-  const changedAt = ({ id }: { id: string }) => Math.min(now, changeTimes.get(id) ?? now);
+  const signedOut = signedOutAt !== null;
+  const changedAt = ({ id }: { id: string }) =>
+    Math.min(now, changeTimes.get(id) ?? signedOutAt ?? now);
   const sealed = seal(snapshot, changedAt);
   const published = new Map(sealed.schedule.map((alarm) => [alarm.id, alarm.since]));
   const overLimit = hasPro(user) ? [] : beyondFreeLimit(alarms);

@@ -40,7 +40,8 @@ test('signing out disarms the phone, withdraws the schedule and lets go of every
   const { world, phone } = await bedtime({ engine: 'alarmKit' });
   await leave(phone);
   await settle();
-  expect(world.calls.at(-1).request).toMatchObject({ signedOut: true });
+  expect(world.calls.at(-1).request).toMatchObject({ signedOutAt: world.now });
+  expect(phone.firebaseUser).toBeNull();
   expect(phone.process.heldCount).toBe(0);
   await openAt(phone, SEVEN + 8 * DAY);
   expect([phone.session, phone.heard]).toEqual([null, []]);

@@ -94,7 +94,7 @@ test('only shared alarms are published, without label, code or price', async () 
 
 test('signing out withdraws the schedule until the next sync', async () => {
   await ada.sync({ alarms: alarmsAt('07:00') });
-  await ada.sync({ signedOut: true });
+  await ada.sync({ signedOutAt: EVENING_BEFORE });
   await ada.buy('pro.lifetime');
   expect(await ada.status()).toMatchObject({ signedOut: true, isPro: true, schedule: [] });
   await ada.sync();

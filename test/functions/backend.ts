@@ -83,7 +83,7 @@ export async function newPerson({ displayName = 'Ada', timeZone = 'UTC', now, lo
     sync: (change = {}, options = { now }) =>
       call(
         'syncAlarms',
-        { alarms: [], deletions: [], timeZone, signedOut: false, ...change },
+        { alarms: [], deletions: [], timeZone, signedOutAt: null, ...change },
         options,
       ),
     invite: async (options = { now }) => (await call('createInvite', {}, options)).code,

@@ -22,7 +22,7 @@ const profile = { displayName: 'Ada', timeZone: 'UTC' };
 const crash = { name: 'TypeError', frames: ['at ring'], platform: 'ios', appVersion: '1.0.0' };
 const NEEDING_A_PROFILE = {
   reportCrash: crash,
-  syncAlarms: { alarms: [], deletions: [], timeZone: 'UTC', signedOut: false },
+  syncAlarms: { alarms: [], deletions: [], timeZone: 'UTC', signedOutAt: null },
   createInvite: {},
   joinInvite: { code: 'ABC234', requestId: id },
   unpair: { pairingId: id },

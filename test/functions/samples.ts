@@ -67,6 +67,6 @@ export const sampleUser = (timeZone = 'UTC', id = 'ada'): User =>
 /** The status of an account that has just saved its first alarm. */
 export function snapshotWith(alarm: Alarm, timeZone?: string): StatusSnapshot {
   const user = sampleUser(timeZone);
-  const publication = { user, alarms: [alarm], changes: [alarm], signedOut: false };
+  const publication = { user, alarms: [alarm], changes: [alarm], signedOutAt: null };
   return publishSchedule(freshSnapshot(user, alarm.updatedAt), publication, alarm.updatedAt);
 }

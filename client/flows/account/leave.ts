@@ -1,13 +1,9 @@
-import { SECOND } from '@shared/time/units';
 import { accountPrefix } from '@/stores/keys';
 import type { Twinbell } from '../app';
-import { callServer, problemOf, syncAlarms } from '../server';
+import { callServer, serverNow } from '../server';
 import type { Session } from '../session';
-import { within } from '../timing';
 import { tell } from '../wake/challenge';
 import { confirmLogin, formProblemsOf, type FormProblems } from './signIn';
-
-const FAREWELL_WAIT = 4 * SECOND;
 
 /** Leaving must not be a way to stop an alarm, so a live event's challenge comes first. */
 export function divertToChallenge(session: Session): boolean {
@@ -21,14 +17,11 @@ export function divertToChallenge(session: Session): boolean {
 
 /** What cannot be sent in time stays stored, for when this account signs in here again. */
 export async function signOut(app: Twinbell, session: Session): Promise<void> {
-  const { clock, backend } = app.services;
-  await within(clock, FAREWELL_WAIT, app.flush());
+  await app.flush();
   if (divertToChallenge(session)) return;
-  await app.leave(async () => {
-    await within(clock, FAREWELL_WAIT, problemOf(syncAlarms(session, { signedOut: true })));
-    const signingOut = backend().then(({ logins }) => logins.signOut());
-    await within(clock, FAREWELL_WAIT, signingOut);
-  });
+  const { userId } = session.login;
+  const timeZone = session.store.getState().watchedZone;
+  await app.leave({ userId, timeZone, signedOutAt: serverNow(session) }, app.flush);
 }
 
 export async function deleteAccount(
@@ -46,7 +39,7 @@ export async function deleteAccount(
   } catch (error) {
     return formProblemsOf(error);
   }
-  await app.leave(async () => {
+  await app.leave(null, async () => {
     const prefix = accountPrefix(session.login.userId);
     await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
   });

@@ -47,6 +47,8 @@ async function enterWith(
 ): Promise<FormProblems> {
   try {
     const { logins, functions } = await app.services.backend();
+    // The last account's sign-out can be sent only until another login replaces its own.
+    await app.flush();
     const signedIn = await authenticate(logins);
     if (!signedIn) return {};
     const name = Array.from(cleanLine(signedIn.displayName ?? '')).slice(0, MAX_LENGTH.displayName);
