@@ -141,6 +141,15 @@ describe.each([
   });
 });
 
+test("an iOS alert swiped away over the open app returns, since the app's volume may be zero", async () => {
+  const { world, phone } = await ringing({ engine: 'alarmKit' });
+  phone.system.swipeAway();
+  await world.pass(MINUTE);
+  expect(phone.process.playing).not.toBeNull();
+  await world.pass(MINUTE);
+  expect([phone.system.sounding, phone.process.playing]).toEqual([true, null]);
+});
+
 test('Android tells the partner "ringing" with no screen', async () => {
   const { world, phone } = await bedtime({ engine: 'android', profile: PAIRED });
   await sleepUntil(phone, SEVEN);

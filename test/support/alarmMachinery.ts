@@ -87,4 +87,9 @@ export class AlarmMachinery {
     this.comeback = at < this.live.endsAt ? { ...this.live, at } : null;
     this.live = null;
   }
+
+  /** An AlarmKit alert can also end without its Stop intent, and then nothing arms a comeback. */
+  swipeAway() {
+    if (this.engine === 'alarmKit') this.live = null;
+  }
 }

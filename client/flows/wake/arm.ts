@@ -33,14 +33,15 @@ function activityOf({ live, now }: PlanInput): WakeActivity {
 }
 
 async function armSystem({ systemAlarm, lifecycle }: Services, input: PlanInput) {
-  const { engine } = await systemAlarm.status();
+  const { engine, sounding } = await systemAlarm.status();
   if (engine === 'none') return UNARMED;
-  const ringsInApp = lifecycle.isInForeground() && input.live.some(isSounding);
+  // The app's own sound holds off no backup, because its volume can be turned down to nothing.
+  const isSeenSounding = sounding && lifecycle.isInForeground() && input.live.some(isSounding);
   const allArmed = await systemAlarm
     .setSchedule(
       planSystemRings(input, {
         needsBackups: engine === 'alarmKit',
-        quietUntil: ringsInApp ? input.now + HOLD_OFF : 0,
+        quietUntil: isSeenSounding ? input.now + HOLD_OFF : 0,
       }),
     )
     .finally(() => systemAlarm.setActivity(activityOf(input)));
