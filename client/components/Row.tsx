@@ -44,7 +44,9 @@ export function Row({ icon, tone, label, detail, value, accessory, onPress }: Pr
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-right" />
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" />
+      </View>
     </Touchable>
   );
 }
@@ -93,4 +95,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   wraps: { maxWidth: '100%' },
+  // The glyph is narrower than its box, and large text needs the room.
+  chevron: { marginHorizontal: -space.sm },
 });

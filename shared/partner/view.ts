@@ -70,5 +70,5 @@ export const describeGap = (gap: number): string =>
 export function inBothZones(at: number, theirZone: string, format: ClockFormat): string {
   const ours = format.dayAndTime(at);
   if (clockGap(at, theirZone, format.timeZone) === 0) return ours;
-  return `${format.dayAndTime(at, theirZone)} their time · ${ours}\u00A0yours`;
+  return `${format.dayAndTime(at, theirZone)} their time · ${ours} yours`;
 }

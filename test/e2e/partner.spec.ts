@@ -57,6 +57,9 @@ test('a partner follows a whole morning', async ({ newPhone }) => {
   await solve(sleeper);
   await watcher.sees('Awake at 07:08');
   await watcher.sees('Mon 07:08 ×2');
+  await watcher.sees(/^Sun\s18:38 yours$/);
+  await sleeper.tap('Partner', 'tab');
+  await sleeper.sees('Sun 18:38 theirs');
 
   await watcher.waitUntil(inKolkata('07:20'));
   await watcher.sees(/Last updated .* · stale/);
@@ -88,6 +91,24 @@ test('a silent phone reads as ringing, then missed, until its late report', asyn
   await sleeper.restart(inKolkata('08:02'));
   await watcher.sees('Awake at 07:04');
   await expect(watcher.text('their phone has not checked in')).toBeHidden();
+});
+
+test('a sign-out made offline takes back the misses that it caused', async ({ newPhone }) => {
+  const { sleeper, watcher } = await couple(newPhone);
+  await sleeper.goOffline();
+  await signOut(sleeper);
+  await sleeper.page.close();
+  await watcher.waitUntil(inKolkata('08:01'));
+  await watcher.sees(/^Missed$/);
+
+  await sleeper.goOnline();
+  await sleeper.restart(inKolkata('08:02'));
+  await watcher.sees('No shared alarm');
+  await expect(watcher.text('Missed')).toBeHidden();
+  await expect(sleeper.button('Create an account')).toBeVisible();
+  await expect
+    .poll(() => sleeper.page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('firebase:authUser');
 });
 
 test('travel moves the gap, and an unshared alarm shows nothing', async ({ newPhone }) => {

@@ -18,11 +18,7 @@ import {
 import { test } from './support/test';
 
 const LONGEST_LABEL = 'Flight to Auckland, do not miss this one';
-const scrollTo = (phone, text) =>
-  phone
-    .text(text)
-    .last()
-    .evaluate((it) => it.scrollIntoView({ block: 'center' }));
+const LOS_ANGELES = 'America/Los_Angeles';
 
 test.describe.configure({ timeout: 240_000 });
 
@@ -49,8 +45,7 @@ test('screens: signing in and setting an alarm', async ({ newPhone }) => {
     await inspect(phone, 'sounds');
     await phone.tap('Back');
     await phone.tap('Paid', 'radio');
-    await scrollTo(phone, 'Length');
-    await inspect(phone, 'editor-snooze');
+    await inspect(phone, 'editor-snooze', 'Length');
   });
   await setAlarm(phone, '11:00');
   await phone.tap('Add alarm');
@@ -110,7 +105,7 @@ test('screens: mornings and their history', async ({ newPhone }) => {
 
 test('screens: a partner far away', async ({ newPhone }) => {
   const [ada, ravi] = await Promise.all([
-    newPhone({ name: 'Ada', locale: 'en-US', zone: 'America/Los_Angeles' }),
+    newPhone({ name: 'Ada', locale: 'en-US', zone: LOS_ANGELES }),
     newPhone({ name: 'Ravi', locale: 'en-US' }),
   ]);
   await setAlarm(ravi);
@@ -150,14 +145,21 @@ test('screens: a partner far away', async ({ newPhone }) => {
   await ada.goOffline();
   await ada.sees(/offline — last updated/);
   await inspect(ada, 'partner-offline');
-  await scrollTo(ada, 'Check-in reminder');
-  await inspect(ada, 'partner-options');
+  await inspect(ada, 'partner-options', 'Check-in reminder');
   await ada.tap(/^Check-in reminder/);
   await ada.tap(/^Tell me if/, 'switch');
   await inspect(ada, 'check-in');
   await ada.tap('Close');
   await ada.tap('What my partner sees');
   await inspect(ada, 'what-partner-sees');
+  await ada.tap('Close');
+
+  await ada.goOnline();
+  await ada.waitUntil(at('06:30', 0, LOS_ANGELES));
+  await wakeUp(ada);
+  await ada.waitUntil(at('12:00', 1, LOS_ANGELES));
+  await ada.tap('Partner', 'tab');
+  await inspect(ada, 'seven-mornings', /theirs$/);
 });
 
 test('screens: the get-up challenge', async ({ newPhone }) => {

@@ -1,21 +1,28 @@
 import { StyleSheet } from 'react-native';
 import { weekdayName } from '@shared/format/days';
 import { resultOfDay } from '@shared/history/recent';
-import type { StatusView } from '@shared/partner/view';
+import { clockGap, type StatusView } from '@shared/partner/view';
 import { dayOfDate } from '@shared/time/zone';
 import { Card, Section } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { Column, Inline } from '@/components/layout';
 import { Type } from '@/components/Type';
-import type { Tone } from '@/constants/tokens';
+import { space, type Tone } from '@/constants/tokens';
 import { VERDICTS } from '@/constants/wording';
 import { useOwnView } from '@/hooks/partner';
 import { useClockFormat } from '@/hooks/time';
 
-function Mornings({ name, tone, view }: { name: string; tone: Tone; view: StatusView | null }) {
+interface Props {
+  name: string;
+  tone: Tone;
+  view: StatusView | null;
+  otherClock: { timeZone: string; whose: 'yours' | 'theirs' };
+}
+
+function Mornings({ name, tone, view, otherClock: { timeZone, whose } }: Props) {
   const format = useClockFormat();
   return (
-    <Column fill gap="sm">
+    <Column gap="sm" style={styles.person}>
       <Type numberOfLines={1} variant="caption" tone={tone}>
         {name}
       </Type>
@@ -28,9 +35,16 @@ function Mornings({ name, tone, view }: { name: string; tone: Tone; view: Status
         return (
           <Inline key={morning.id}>
             <IconTile name={verdict.icon} tone={verdict.tone} size={24} />
-            <Type fill variant="small" tone="text">
-              {`${weekdayName(dayOfDate(localDate))} ${result}${snoozeCount > 0 ? ` ×${snoozeCount}` : ''}`}
-            </Type>
+            <Column style={styles.times}>
+              <Type variant="small" tone="text">
+                {`${weekdayName(dayOfDate(localDate))} ${result}${snoozeCount > 0 ? ` ×${snoozeCount}` : ''}`}
+              </Type>
+              {dismissedAt !== null && clockGap(dismissedAt, view.timeZone, timeZone) !== 0 && (
+                <Type variant="tag" tone="secondary">
+                  {`${format.dayAndTime(dismissedAt, timeZone)} ${whose}`}
+                </Type>
+              )}
+            </Column>
           </Inline>
         );
       })}
@@ -40,12 +54,23 @@ function Mornings({ name, tone, view }: { name: string; tone: Tone; view: Status
 
 export function RecentMornings({ partner }: { partner: StatusView }) {
   const own = useOwnView();
+  const { timeZone } = useClockFormat();
   return (
     <Section title="Last seven mornings">
       <Card>
-        <Inline style={styles.columns}>
-          <Mornings name="You" tone="action" view={own} />
-          <Mornings name={partner.name} tone="partner" view={partner} />
+        <Inline wrap style={styles.columns}>
+          <Mornings
+            name="You"
+            tone="action"
+            view={own}
+            otherClock={{ timeZone: partner.timeZone, whose: 'theirs' }}
+          />
+          <Mornings
+            name={partner.name}
+            tone="partner"
+            view={partner}
+            otherClock={{ timeZone, whose: 'yours' }}
+          />
         </Inline>
       </Card>
     </Section>
@@ -53,5 +78,8 @@ export function RecentMornings({ partner }: { partner: StatusView }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start' },
+  columns: { alignItems: 'flex-start', rowGap: space.lg },
+  // Side by side where both fit, and otherwise one above the other.
+  person: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  times: { flexShrink: 1 },
 });

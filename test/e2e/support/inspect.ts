@@ -33,8 +33,19 @@ function findLayoutFaults() {
     element.checkVisibility() && !element.closest('aside, [aria-hidden=true]');
   const faults = (selector, kind, isFault) =>
     [...document.querySelectorAll(selector)]
-      .filter((element) => isInApp(element) && isFault(element.getBoundingClientRect()))
+      .filter((element) => isInApp(element) && isFault(element.getBoundingClientRect(), element))
       .map((element) => `${kind}: ${element.ariaLabel ?? element.textContent}`);
+  const spansLines = (node, { 0: word, index }) => {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return range.getClientRects().length > 1;
+  };
+  // An email address may be wider than the screen, and has nowhere better to break.
+  const breaksWord = (_box, { childNodes }) =>
+    [...childNodes]
+      .filter((node) => node instanceof Text && !node.data.includes('@'))
+      .some((node) => [...node.data.matchAll(/[\p{L}\d:']+/gu)].some((it) => spansLines(node, it)));
   const controls =
     'button, input, [role=switch], [role=radio], [role=checkbox], [role=tab], [role=link]';
   return [
@@ -44,6 +55,7 @@ function findLayoutFaults() {
       (box) => box.left < -1 || box.right > innerWidth + 1,
     ),
     ...faults(controls, 'under 44 points', (box) => Math.min(box.width, box.height) < 43),
+    ...faults('[dir=auto], [dir=auto] span', 'word split over lines', breaksWord),
   ];
 }
 
@@ -51,10 +63,16 @@ function findLayoutFaults() {
  * Checks what is on screen with axe, and its layout at each size.
  * With SCREENSHOTS set to a folder, it also saves a picture of each.
  */
-export async function inspect({ page }: Phone, name: string) {
+export async function inspect(phone: Phone, name: string, scrollTo?: string | RegExp) {
+  const { page } = phone;
   for (const { width, height, textScale, name: size } of SIZES) {
     await page.setViewportSize({ width, height: height + STRIP });
     await page.evaluate(scaleText, { styles: Object.values(typeScale), textScale });
+    if (scrollTo)
+      await phone
+        .text(scrollTo)
+        .last()
+        .evaluate((it) => it.scrollIntoView({ block: 'center' }));
     await expect
       .configure({ soft: true })
       .poll(() => page.evaluate(findLayoutFaults), { message: `${name} at ${size}`, timeout: 3000 })
