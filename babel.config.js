@@ -1,6 +1,6 @@
 // Metro's inline requires leave re-exports eager, so these would run whole at start-up, with every
 // one of zod's locales. List only packages that do not rely on their imports' side effects.
-const LOADED_ON_USE = /node_modules[\\/](zod|@react-navigation|date-fns|date-fns-tz|uuid)[\\/]/;
+const LOADED_ON_USE = /node_modules[\\/](zod|@react-navigation)[\\/]/;
 
 module.exports = {
   presets: ['babel-preset-expo'],
