@@ -9,7 +9,8 @@ import { openSession, type OpenSession } from './account/openSession';
 import type { Session } from './session';
 import { within } from './timing';
 
-const LONGEST_FLUSH = 4 * SECOND;
+/** As long as someone who is signing in or out can be kept waiting. */
+const BRIEF_WAIT = 4 * SECOND;
 
 export interface AppState {
   phase: 'starting' | 'ready' | 'storage-failed';
@@ -61,9 +62,9 @@ export function createTwinbell(services: Services) {
   }
 
   /** Gives whatever waits for the server a few seconds to leave. */
-  async function flush() {
+  async function flush(longestWait = BRIEF_WAIT) {
     const sender = leaving ?? current;
-    if (sender) await within(services.clock, LONGEST_FLUSH, sender.flush());
+    if (sender) await within(services.clock, longestWait, sender.flush());
   }
 
   return {
@@ -71,7 +72,7 @@ export function createTwinbell(services: Services) {
     state,
     toast,
     report,
-    /** Reads the stored account and starts any alarm that is due. It touches no network. */
+    /** Reads the stored account and starts any alarm that is due. It waits for no network. */
     start: () => (starting ??= resumeStoredLogin()),
     activate: () => current?.activate(),
     flush,

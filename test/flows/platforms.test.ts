@@ -1,4 +1,5 @@
 import { readinessChecks } from '@/flows/alarms/readiness';
+import { runWhileLive } from '@/flows/wake/headless';
 import { PAIRED, SEVEN } from '../support/records';
 import {
   bedtime,
@@ -10,6 +11,7 @@ import {
   tapSnooze,
 } from '../support/sleeper';
 import { DAY, HOUR, local, MINUTE, SECOND } from '../support/wallClock';
+import { settle } from '../support/world';
 
 /** Closes the app until an instant, and gives the minutes after 07:00 at which a sound started. */
 async function sleepUntil(phone, at) {
@@ -154,4 +156,17 @@ test('Android tells the partner "ringing" with no screen', async () => {
   const { world, phone } = await bedtime({ engine: 'android', profile: PAIRED });
   await sleepUntil(phone, SEVEN);
   expect(world.account().reports).toMatchObject([{ status: 'ringing', observedAt: SEVEN }]);
+});
+
+test('the Android task gives a slow server ten seconds to hear of the wake-up', async () => {
+  const { world, phone } = await ringing({ engine: 'android', profile: PAIRED });
+  const ended = jest.fn();
+  void runWhileLive(phone.app).then(ended);
+  await settle();
+  world.server = 'hanging';
+  await solve(phone);
+  await world.pass(9 * SECOND);
+  expect(ended).not.toHaveBeenCalled();
+  await world.pass(SECOND);
+  expect(ended).toHaveBeenCalled();
 });

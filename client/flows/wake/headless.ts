@@ -1,6 +1,5 @@
 import { SECOND } from '@shared/time/units';
 import type { Twinbell } from '../app';
-import { within } from '../timing';
 import { activeEvents } from './transitions';
 
 /** Runs the app with no screen while an event is live, so statuses leave and nudges arrive. */
@@ -19,5 +18,5 @@ export async function runWhileLive(app: Twinbell): Promise<void> {
     const unsubscribe = session.store.subscribe(finishIfIdle);
     finishIfIdle();
   });
-  await within(app.services.clock, 10 * SECOND, app.flush());
+  await app.flush(10 * SECOND);
 }
